@@ -1,0 +1,68 @@
+import type { Gift } from '@/types/gift';
+import { type Day, dayOf, yearOf } from '@/utils/days';
+import memoizeWeakly from '@/utils/memoizeWeakly';
+import partitionPoint from '@/utils/partitionPoint';
+
+/** Past this many changed gifts, one sort is quicker than moving each into place. */
+const MOST_MOVED_ONE_BY_ONE = 64;
+
+function newestFirst(a: Gift, b: Gift): number {
+  if (a.date !== b.date) return a.date > b.date ? -1 : 1;
+  if (a.createdAt !== b.createdAt) return a.createdAt > b.createdAt ? -1 : 1;
+  return a.id === b.id ? 0 : a.id > b.id ? -1 : 1;
+}
+
+export const timelineOf = (gifts: readonly Gift[]) => gifts.slice().sort(newestFirst);
+
+export function timelineAfter(
+  timeline: readonly Gift[],
+  leaving: readonly Gift[],
+  entering: readonly Gift[],
+): readonly Gift[] {
+  const moved = leaving.length + entering.length;
+  if (moved === 0) return timeline;
+  const gone = new Set(leaving);
+  if (moved > MOST_MOVED_ONE_BY_ONE) {
+    return timelineOf(timeline.filter((gift) => !gone.has(gift)).concat(entering));
+  }
+  const next = timeline.slice();
+  const placeOf = (gift: Gift) => partitionPoint(next, (other) => newestFirst(other, gift) < 0);
+  for (const gift of gone) next.splice(placeOf(gift), 1);
+  for (const gift of entering) next.splice(placeOf(gift), 0, gift);
+  return next;
+}
+
+/** The part of a timeline from `first` to `last`, both included. */
+export const giftsBetween = (timeline: readonly Gift[], first: Day, last: Day) =>
+  timeline.slice(
+    partitionPoint(timeline, (gift) => gift.date > last),
+    partitionPoint(timeline, (gift) => gift.date >= first),
+  );
+
+export const giftsInYear = (timeline: readonly Gift[], year: number) =>
+  giftsBetween(timeline, dayOf(year, 1, 1), dayOf(year, 12, 31));
+
+/** Newest first. */
+export function yearsWithGifts(timeline: readonly Gift[]): number[] {
+  const years: number[] = [];
+  for (let gift = timeline[0]; gift;) {
+    const year = yearOf(gift.date);
+    years.push(year);
+    gift = timeline[partitionPoint(timeline, (other) => yearOf(other.date) >= year)];
+  }
+  return years;
+}
+
+/** Each person's gifts, newest first. */
+export const giftsByPerson = memoizeWeakly(
+  (timeline: readonly Gift[]): ReadonlyMap<string, readonly Gift[]> => {
+    const histories = new Map<string, Gift[]>();
+    for (const gift of timeline) {
+      if (gift.personId === undefined) continue;
+      const history = histories.get(gift.personId);
+      if (history) history.push(gift);
+      else histories.set(gift.personId, [gift]);
+    }
+    return histories;
+  },
+);

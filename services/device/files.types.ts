@@ -1,0 +1,11 @@
+/** The app's own files. Every path is relative to the document directory. */
+export interface FileStore {
+  /** The paths of all the files below a folder, at any depth. */
+  list(folder: string): Promise<string[]>;
+  /** In bytes, or undefined where there is no such file. */
+  size(path: string): Promise<number | undefined>;
+  readBase64(path: string): Promise<string | undefined>;
+  writeBase64(path: string, base64: string): Promise<void>;
+  /** A file that is already gone counts as removed. */
+  remove(path: string): Promise<void>;
+}

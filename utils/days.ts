@@ -1,0 +1,34 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar day as `YYYY-MM-DD`. It names no instant, and compares as text. */
+export type Day = string;
+
+/** A calendar month as `YYYY-MM`. */
+export type YearMonth = string;
+
+const DAY_MS = 86_400_000;
+
+const padded = (value: number, width: number) => String(value).padStart(width, '0');
+
+export const dayOf = (year: number, month: number, dayOfMonth: number): Day =>
+  `${padded(year, 4)}-${padded(month, 2)}-${padded(dayOfMonth, 2)}`;
+
+export const yearOf = (day: Day) => Number(day.slice(0, 4));
+
+export const monthOf = (day: Day) => Number(day.slice(5, 7));
+
+export const yearMonthOf = (day: Day): YearMonth => day.slice(0, 7);
+
+/** The day that the device's clock shows at an instant. */
+export const localDayAt = (instant: Date): Day => lightFormat(instant, 'yyyy-MM-dd');
+
+/** The instant at which the device's clock shows `time` (`HH:mm`) on a day. */
+export const localInstantOn = (day: Day, time: string) => parseISO(`${day}T${time}`);
+
+/** Counted in UTC, where no day is shortened or skipped. */
+export const shiftDay = (day: Day, days: number): Day =>
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+
+export const daysInMonth = (year: number, month: number) =>
+  new Date(Date.UTC(year, month, 0)).getUTCDate();
