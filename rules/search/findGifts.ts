@@ -1,0 +1,56 @@
+import { type Gift, type Occasion, OCCASIONS } from '@/types/gift';
+import type { JournalTables } from '@/types/journal';
+import type { Label } from '@/types/label';
+import foldText from '@/utils/foldText';
+import memoizeWeakly from '@/utils/memoizeWeakly';
+
+import { amountKeysOf, amountTest } from './amountTest';
+import { personTest } from './findPeople';
+import type { PinyinKeys } from './pinyinKeys';
+import { foldFields, type SearchWord, searchWordsOf } from './searchWords';
+
+export interface GiftSearchScope extends Pick<JournalTables, 'people' | 'labels'> {
+  occasionName: (occasion: Occasion) => string;
+  pinyinKeys?: PinyinKeys;
+}
+
+/** Only a gift's own fields, so that renaming a person or a label leaves every entry good. */
+export const searchEntryOf = memoizeWeakly(({ title, notes, amount, currency }: Gift) => ({
+  text: foldFields(title, notes),
+  amountKeys: amount === undefined ? '' : amountKeysOf(amount, currency),
+}));
+
+const foldedLabelOf = memoizeWeakly((label: Label) => foldText(label.name));
+
+const idsOf = (rows: readonly { id: string }[]) =>
+  new Set<string | undefined>(rows.map((row) => row.id));
+
+function giftTest(
+  { people, labels, occasionName, pinyinKeys }: GiftSearchScope,
+  word: SearchWord,
+  isInAmount: ReturnType<typeof amountTest>,
+) {
+  const isPerson = personTest(word, pinyinKeys);
+  const labelIds = idsOf(labels.all().filter((label) => word.isInName(foldedLabelOf(label))));
+  const isFoundLabel = (id: string) => labelIds.has(id);
+  const personIds = idsOf(
+    people.all().filter((person) => isPerson(person) || person.labelIds.some(isFoundLabel)),
+  );
+  const occasions = new Set<Occasion | undefined>(
+    OCCASIONS.filter((occasion) => word.isInText(foldText(occasionName(occasion)))),
+  );
+  return (gift: Gift) => {
+    if (personIds.has(gift.personId)) return true;
+    if (labelIds.has(gift.shopLabelId) || occasions.has(gift.occasion)) return true;
+    const { text, amountKeys } = searchEntryOf(gift);
+    return word.isInText(text) || isInAmount(amountKeys, gift.currency);
+  };
+}
+
+/** The gifts in which every word is found, in the order given. A blank query gives `gifts` itself. */
+export const findGifts = (scope: GiftSearchScope, gifts: readonly Gift[], query: string) =>
+  searchWordsOf(query).reduce(
+    (found, word, index, words) =>
+      found.length === 0 ? found : found.filter(giftTest(scope, word, amountTest(words, index))),
+    gifts,
+  );

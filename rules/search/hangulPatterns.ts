@@ -1,0 +1,41 @@
+import {
+  canBeChoseong,
+  combineCharacter,
+  disassemble,
+  disassembleCompleteCharacter,
+} from 'es-hangul';
+
+/** Folding turns a consonant typed alone into one of these initial forms. */
+export const FOLDED_INITIAL = /[\u1100-\u1112]/;
+
+/** The last, in Unicode's order, of the vowels and the finals that one more key can make. */
+const LAST_VOWEL_FROM: Record<string, string> = { ㅗ: 'ㅗㅣ', ㅜ: 'ㅜㅣ', ㅡ: 'ㅡㅣ' };
+const LAST_FINAL_FROM: Record<string, string> = { ㄱ: 'ㄱㅅ', ㄴ: 'ㄴㅎ', ㄹ: 'ㄹㅎ', ㅂ: 'ㅂㅅ' };
+
+/** Keyboards join the initials ㄱㅅ into ㄳ, and ten-key ones show dots while a vowel is built. */
+export const withoutKeyboardArtifacts = (query: string) =>
+  query.replace(/[ㄳㄵㄶㄺ-ㅀㅄ]/g, (pair) => disassemble(pair)).replace(/[ㆍ\u119e\u11a2]+$/, '');
+
+/** Matches a consonant, and every syllable that begins with it. */
+export function initialPattern(consonant: string): string {
+  const initial = consonant.normalize('NFKC');
+  const first = `${initial}\u1161`.normalize('NFC');
+  const last = `${initial}\u1175\u11c2`.normalize('NFC');
+  return `[${initial}${first}-${last}]`;
+}
+
+/** Matches what a character still being composed can become: 미 may be 민, and 밋 may be 미수. */
+export function unfinishedPattern(character: string): string | undefined {
+  if (FOLDED_INITIAL.test(character)) return initialPattern(character);
+  const letters = disassembleCompleteCharacter(character);
+  if (!letters) return undefined;
+
+  const { choseong: initial, jungseong: vowel, jongseong: final } = letters;
+  if (!final) {
+    return `[${character}-${combineCharacter(initial, LAST_VOWEL_FROM[vowel] ?? vowel, 'ㅎ')}]`;
+  }
+  const grown = `[${character}-${combineCharacter(initial, vowel, LAST_FINAL_FROM[final] ?? final)}]`;
+  const lastKey = final.slice(-1);
+  if (!canBeChoseong(lastKey)) return grown;
+  return `(?:${grown}|${combineCharacter(initial, vowel, final.slice(0, -1))}${initialPattern(lastKey)})`;
+}

@@ -1,0 +1,25 @@
+import { type PinyinKeys, pinyinKeysBy } from '@/rules/search/pinyinKeys';
+
+let loading: Promise<PinyinKeys> | undefined;
+
+async function load(): Promise<PinyinKeys> {
+  const { pinyin } = await import('pinyin-pro');
+  return pinyinKeysBy((name) => {
+    const read = (surname: 'head' | 'all' | 'off') =>
+      pinyin(name, { type: 'array', toneType: 'none', nonZh: 'consecutive', surname });
+    // A family name has its own reading (曾 is zeng, not ceng), and may follow 小 or 老.
+    const asFamilyNames = read('all');
+    const asWords = read('off');
+    if (asFamilyNames.join() === asWords.join()) return [asWords];
+    return [read('head'), asFamilyNames, asWords];
+  });
+}
+
+/** The dictionary is large, so it is loaded on first need. A failed load is tried again next time. */
+export function loadPinyinKeys(): Promise<PinyinKeys> {
+  loading ??= load().catch((error: unknown) => {
+    loading = undefined;
+    throw error;
+  });
+  return loading;
+}
