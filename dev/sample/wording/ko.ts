@@ -1,0 +1,70 @@
+import { namesIn, type SampleWording } from './types';
+
+export default {
+  currency: 'KRW',
+  relationships: {
+    family: '가족',
+    relatives: '친척',
+    friends: '친구',
+    colleagues: '직장 동료',
+    neighbours: '이웃',
+  },
+  organizations: { company: '한빛디자인', university: '푸른대학교' },
+  shops: {
+    department: '중앙백화점',
+    florist: '봄날꽃집',
+    bakery: '모퉁이제과',
+    bookshop: '달빛서점',
+  },
+  cast: {
+    mother: ['엄마'],
+    father: ['아빠'],
+    sister: ['이서연'],
+    grandmother: ['할머니'],
+    nephew: ['정하준'],
+    uncle: ['큰아버지'],
+    bestFriend: ['박지은'],
+    classmate: ['김민수'],
+    traveller: ['최준호'],
+    teacher: ['한영숙 교수님'],
+    manager: ['강성훈 팀장님'],
+    colleague: ['윤수빈'],
+    classmatesNamesake: ['김민수'],
+    neighbour: ['오미경'],
+  },
+  things: {
+    book: ['산 사진집', '등산 가이드북', '작가 사인본'],
+    bouquet: ['장미 꽃다발', '계절 꽃다발'],
+    cake: ['딸기 케이크', '생일 케이크'],
+    cups: ['커플 찻잔', '커피잔 세트'],
+    fruit: ['과일 바구니', '멜론과 포도'],
+    scarf: ['울 목도리', '손뜨개 목도리'],
+    tea: ['다기 세트', '파란 찻주전자'],
+    toy: ['곰 인형', '테디베어'],
+    wine: ['레드 와인', '보르도 와인'],
+  },
+  prices: ['25000', '32000', '38000', '45000', '50000', '69000', '89000'],
+  cash: {
+    wedding: ['축의금', '100000', '200000', '300000'],
+    baby: ['출산 축하금', '100000', '50000'],
+    newYear: ['새해 용돈', '30000', '50000'],
+    condolence: ['조의금', '50000', '100000'],
+  },
+  notes: {
+    given: [
+      '반응이 정말 좋았다. 내년에도 참고하기.',
+      '손편지와 함께 포장했다.',
+      '저녁 식사 자리에서 직접 전달.',
+    ],
+    received: [
+      '따뜻한 편지도 함께 받았다.',
+      '생각도 못 한 깜짝 선물!',
+      '주말에 직접 만나서 받았다.',
+    ],
+    person: ['홍차와 파란색 소품을 좋아하심. 견과류 알레르기.', '취미는 등산. 와인은 레드를 선호.'],
+  },
+  familyNames: namesIn('김 이 박 최 정 강 조 윤 장 임 한 오 서 신 권 황 안 송 전 홍'),
+  givenNames: namesIn(`민수 서연 지훈 지은 준호 수빈 현우 하은 도윤 영희 성민 미경 민 예진 태양 은지
+    철수 혜원 광수 다인`),
+  fullName: (family, given) => family + given,
+} satisfies SampleWording;

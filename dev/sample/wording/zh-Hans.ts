@@ -1,0 +1,57 @@
+import { namesIn, type SampleWording } from './types';
+
+export default {
+  currency: 'CNY',
+  relationships: {
+    family: '家人',
+    relatives: '亲戚',
+    friends: '朋友',
+    colleagues: '同事',
+    neighbours: '邻居',
+  },
+  organizations: { company: '海湾设计', university: '青湖大学' },
+  shops: { department: '中心百货', florist: '春日花店', bakery: '街角烘焙', bookshop: '月光书店' },
+  cast: {
+    mother: ['妈妈'],
+    father: ['爸爸'],
+    sister: ['陈静'],
+    grandmother: ['奶奶'],
+    nephew: ['林子轩'],
+    uncle: ['二叔'],
+    bestFriend: ['王芳'],
+    classmate: ['张伟'],
+    traveller: ['曾磊'],
+    teacher: ['周老师'],
+    manager: ['刘建国'],
+    colleague: ['吕晓雯'],
+    classmatesNamesake: ['张伟'],
+    neighbour: ['李阿姨'],
+  },
+  things: {
+    book: ['山景摄影集', '徒步指南', '签名版小说'],
+    bouquet: ['玫瑰花束', '时令鲜花'],
+    cake: ['草莓蛋糕', '生日蛋糕'],
+    cups: ['陶瓷对杯', '咖啡杯'],
+    fruit: ['水果篮', '蜜瓜和葡萄'],
+    scarf: ['羊毛围巾', '手织围巾'],
+    tea: ['茶具套装', '蓝釉茶壶'],
+    toy: ['小熊玩偶', '泰迪熊'],
+    wine: ['红酒', '波尔多干红'],
+  },
+  prices: ['89.9', '128', '168', '199', '258', '328', '399'],
+  cash: {
+    wedding: ['结婚礼金', '600', '888', '1000', '2000'],
+    baby: ['满月红包', '600', '800'],
+    newYear: ['新年红包', '200', '500'],
+    condolence: ['帛金', '301', '501'],
+  },
+  notes: {
+    given: ['对方特别喜欢，明年可以参考。', '附了一张手写贺卡。', '聚餐时当面送的。'],
+    received: ['还附了一封暖心的信。', '完全没想到，太惊喜了！', '周末专程送来的。'],
+    person: ['喜欢红茶和蓝色的小物件，对坚果过敏。', '爱爬山，偏爱红葡萄酒。'],
+  },
+  familyNames: namesIn('王 李 张 刘 陈 杨 黄 赵 吴 周 徐 孙 马 朱 胡 曾 吕 单 解 欧阳'),
+  givenNames: namesIn(`伟 芳 娜 敏 静 秀英 丽 强 磊 洋 建华 子涵 欣怡 浩然 雨桐 志明 桂兰 俊杰
+    思远 乐`),
+  fullName: (family, given) => family + given,
+} satisfies SampleWording;
