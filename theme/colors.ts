@@ -39,9 +39,13 @@ export const palettes = { light, dark };
 export const fixedColors = {
   clear: 'transparent',
   scrim: 'rgba(0, 0, 0, 0.5)',
-  shadow: 'rgba(0, 0, 0, 0.25)',
   stage: '#000000',
   onStage: '#FFFFFF',
+};
+
+export const shadows = {
+  card: '0 1px 3px rgba(0, 0, 0, 0.08)',
+  floating: '0 3px 8px rgba(0, 0, 0, 0.28)',
 };
 
 const TINT_STRENGTH = 0.125;

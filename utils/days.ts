@@ -32,3 +32,13 @@ export const shiftDay = (day: Day, days: number): Day =>
 
 export const daysInMonth = (year: number, month: number) =>
   new Date(Date.UTC(year, month, 0)).getUTCDate();
+
+/** The days that can be picked. Anything outside them is a slip in the year. */
+export const FIRST_DAY: Day = '1900-01-01';
+export const LAST_DAY: Day = '2199-12-31';
+
+export const isPickableDay = (text: string) =>
+  /^\d{4}-\d\d-\d\d$/.test(text) && text >= FIRST_DAY && text <= LAST_DAY;
+
+/** The time, as `HH:mm`, that the device's clock shows at an instant. */
+export const localTimeAt = (instant: Date) => lightFormat(instant, 'HH:mm');

@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import AppColumn from '@/components/AppColumn';
+import DialogHost from '@/components/DialogHost';
+import JournalGate from '@/components/JournalGate';
+import NavigationColors from '@/components/NavigationColors';
+import ToastHost from '@/components/ToastHost';
+import { AppearanceProvider } from '@/contexts/AppearanceContext';
+
+export { default as ErrorBoundary } from '@/components/CrashScreen';
+
+/** A screen opened by a link has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <AppearanceProvider>
+          <AppColumn>
+            <DialogHost>
+              <ToastHost>
+                <JournalGate>
+                  <NavigationColors>
+                    <Stack screenOptions={{ headerShown: false }} />
+                  </NavigationColors>
+                </JournalGate>
+              </ToastHost>
+            </DialogHost>
+          </AppColumn>
+        </AppearanceProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,45 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { usePalette } from '@/contexts/AppearanceContext';
+import type { Tone } from '@/theme/colors';
+import { typeScale } from '@/theme/measures';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typeScale;
+  tone?: Tone;
+  strong?: boolean;
+  centered?: boolean;
+  /** Makes it a heading for screen readers. The top bar holds level 1. */
+  level?: 1 | 2 | 3;
+}
+
+export default function AppText({
+  variant = 'body',
+  tone = 'text',
+  strong,
+  centered,
+  level,
+  style,
+  ...text
+}: AppTextProps) {
+  const palette = usePalette();
+  return (
+    <Text
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...text}
+      style={[
+        styles[variant],
+        strong && styles.strong,
+        centered && styles.centered,
+        { color: palette[tone] },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  strong: { fontWeight: '600' },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '@/contexts/AppearanceContext';
+import { tintOf, type Tone } from '@/theme/colors';
+import type { IconName } from '@/theme/icons';
+import { radius, space } from '@/theme/measures';
+
+import AppText from './AppText';
+import Icon from './Icon';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export default function Badge({ label, tone = 'muted', icon }: BadgeProps) {
+  const palette = usePalette();
+  return (
+    <View style={[styles.badge, { backgroundColor: tintOf(palette, tone) }]}>
+      {icon && <Icon name={icon} size={11} tone={tone} />}
+      <AppText variant="caption" strong tone={tone} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.tight,
+    paddingHorizontal: space.gap,
+    paddingVertical: 3,
+    borderRadius: radius.card,
+  },
+  label: { flexShrink: 1 },
+});

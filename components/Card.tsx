@@ -1,0 +1,14 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { usePalette } from '@/contexts/AppearanceContext';
+import { shadows } from '@/theme/colors';
+import { radius, space } from '@/theme/measures';
+
+export default function Card({ style, ...view }: ViewProps) {
+  const palette = usePalette();
+  return <View {...view} style={[styles.card, { backgroundColor: palette.surface }, style]} />;
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.edge, borderRadius: radius.card, boxShadow: shadows.card },
+});

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '@/contexts/AppearanceContext';
+import type { IconName } from '@/theme/icons';
+import { radius, space, TOUCH_TARGET } from '@/theme/measures';
+
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** `radio` for one of several, `checkbox` for any of several. */
+  role?: 'button' | 'radio' | 'checkbox';
+  selected?: boolean;
+  icon?: IconName;
+  /** Shares its row equally with the others. */
+  grow?: boolean;
+}
+
+export default function Chip({ label, onPress, role = 'button', selected, icon, grow }: ChipProps) {
+  const palette = usePalette();
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : Boolean(selected)}
+      onPress={onPress}
+      style={[styles.target, grow && styles.grow]}
+    >
+      <View
+        style={[
+          styles.chip,
+          grow && styles.narrow,
+          selected
+            ? { backgroundColor: palette.primary, borderColor: palette.primary }
+            : { backgroundColor: palette.surface, borderColor: palette.outline },
+        ]}
+      >
+        {icon && <Icon name={icon} size={14} tone={selected ? 'onFill' : 'muted'} />}
+        <AppText
+          variant="secondary"
+          tone={selected ? 'onFill' : 'text'}
+          centered
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.tight,
+  },
+  grow: { flexGrow: 1, minWidth: '20%' },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.between,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+  narrow: { paddingHorizontal: 6 },
+  label: { flexShrink: 1, fontWeight: '500' },
+});

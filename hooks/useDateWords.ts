@@ -1,0 +1,7 @@
+import { dateWordsIn } from '@/utils/dateWords';
+
+import useLanguage from './useLanguage';
+
+export default function useDateWords() {
+  return dateWordsIn(useLanguage());
+}

@@ -1,0 +1,5 @@
+import { useJournalStore } from '@/stores/journalStore';
+
+export default function useSettings() {
+  return useJournalStore((state) => state.journal.settings);
+}
