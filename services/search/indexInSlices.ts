@@ -14,6 +14,7 @@ const shardsSeenBy = memoizeWeakly((_index: object) => new WeakSet<object>());
 export default function indexInSlices<Row extends { id: string }>(
   table: ShardedTable<Row>,
   index: (row: Row) => unknown,
+  onDone?: () => void,
 ): () => void {
   const seen = shardsSeenBy(index);
   let timer = setTimeout(function indexSlice() {
@@ -27,6 +28,7 @@ export default function indexInSlices<Row extends { id: string }>(
       shard.forEach((row) => index(row));
       seen.add(shard);
     }
+    onDone?.();
   }, START_DELAY_MS);
   return () => clearTimeout(timer);
 }

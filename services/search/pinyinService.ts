@@ -1,8 +1,7 @@
 import { type PinyinKeys, pinyinKeysBy } from '@/rules/search/pinyinKeys';
 
-let loading: Promise<PinyinKeys> | undefined;
-
-async function load(): Promise<PinyinKeys> {
+/** The dictionary is large, so only a journal with a name in Han characters loads it. */
+export async function loadPinyinKeys(): Promise<PinyinKeys> {
   const { pinyin } = await import('pinyin-pro');
   return pinyinKeysBy((name) => {
     const read = (surname: 'head' | 'all' | 'off') =>
@@ -13,13 +12,4 @@ async function load(): Promise<PinyinKeys> {
     if (asFamilyNames.join() === asWords.join()) return [asWords];
     return [read('head'), asFamilyNames, asWords];
   });
-}
-
-/** The dictionary is large, so it is loaded on first need. A failed load is tried again next time. */
-export function loadPinyinKeys(): Promise<PinyinKeys> {
-  loading ??= load().catch((error: unknown) => {
-    loading = undefined;
-    throw error;
-  });
-  return loading;
 }
