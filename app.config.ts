@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.ribbonbook', supportsTablet: true },
   android: { package: 'app.ribbonbook', allowBackup: false },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [['expo-router', { asyncRoutes: false }]],
   experiments: { typedRoutes: true, reactCompiler: true },
 };
