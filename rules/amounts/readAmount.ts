@@ -30,8 +30,9 @@ export type AmountReading =
 const LONGEST_TEXT = 64;
 const FIRST_TOO_LARGE = '1e12';
 
-/** What stands around the number on an envelope or a receipt: 金参萬円也, 일금 오만원정, ¥3,000-. */
-const FRAMED_NUMBER = /^(?:金|一?금)?[ ¤+]*(.*?)[ ¤]*(?:[也整正정]|only|\/?-{1,2}[ ¤]*)?$/;
+/** What stands around the number on an envelope or a price tag: 金参萬円也, 일금 오만원정, ¥3,000-. */
+const FRAMED_NUMBER =
+  /^(?:金|一?금)?[ ¤+]*(.*?)[ ¤]*(?:[也整正정]|only|\(?税込み?\)?|\/?-{1,2}[ ¤]*|¤\.)?$/;
 const NEGATIVE = /^[ ¤]*[-▲△][ ¤]*[\d.,一二三四五六七八九十百千万]/;
 
 /** Tenths and hundredths after the currency's name: 12€50, 8块8, 八元八角八分, 5毛. */
@@ -47,7 +48,7 @@ const inPlainCharacters = (typed: string) =>
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/[‘’ʼ]/g, "'")
-    .replace(/[。点]/g, '.')
+    .replace(/。|点(?=[\d〇零一二三四五六七八九])/g, '.')
     .replace(/、(?=[\d〇一二三四五六七八九]{3})|, (?=0\d\d)/g, ',');
 
 function readSum(text: string, how: Interpretation): Decimal | undefined {
@@ -62,8 +63,8 @@ function readSum(text: string, how: Interpretation): Decimal | undefined {
 /** The number alone, with ¤ left only where small change follows it. */
 function numberIn(text: string, currency: string): string {
   const number = (FRAMED_NUMBER.exec(text)?.[1] ?? '').replace(/ ?([^\d.,' ]) ?/g, '$1');
-  // "$5 $20" is two amounts.
-  if (/¤\d+$/.test(number) && text.indexOf('¤') !== text.lastIndexOf('¤')) return '';
+  // "$5 $20" and "2 $20" are not 5.20 and 2.20.
+  if (/¤\d+$/.test(number) && / |¤.*¤/.test(text)) return '';
   const withThousands = number.replace(/^([\d.,]+)k$/, '$1千');
   // In Chinese 2w is 2万, while 5000w elsewhere is likelier to be won.
   return currency === 'CNY' ? withThousands.replace(/(\d)w/, '$1万') : withThousands;

@@ -55,6 +55,7 @@ function impliedZeros(text: string, unitZeros: number): number {
 }
 
 function readRemainder(text: string, unitZeros: number, how: Interpretation) {
+  if (/^[.,]/.test(text)) return undefined;
   // The 零 of 一万零二 marks the empty places, and so leaves no doubt.
   const value = readNumeral(text.replace(/^〇(?=[^.,])/, ''), how);
   if (!value?.lessThan(`1e${unitZeros}`)) return undefined;

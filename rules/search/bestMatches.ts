@@ -1,9 +1,8 @@
 import type { Person } from '@/types/person';
-import foldText from '@/utils/foldText';
 import { tidyText } from '@/utils/text';
 
 import { foldedNamesOf } from './findPeople';
-import { FIELD_BREAK } from './searchWords';
+import { FIELD_BREAK, foldField } from './searchWords';
 
 /**
  * The people to suggest for a typed name: everyone who has that name, even past `limit`, then
@@ -11,7 +10,7 @@ import { FIELD_BREAK } from './searchWords';
  */
 export function bestMatches(matches: readonly Person[], query: string, limit: number): Person[] {
   const typedName = tidyText(query);
-  const fieldStart = FIELD_BREAK + foldText(query);
+  const fieldStart = FIELD_BREAK + foldField(query);
   const wholeField = fieldStart + FIELD_BREAK;
   const speltAlike: Person[] = [];
   const foldedAlike: Person[] = [];

@@ -1,13 +1,12 @@
 import { type Gift, type Occasion, OCCASIONS } from '@/types/gift';
 import type { JournalTables } from '@/types/journal';
 import type { Label } from '@/types/label';
-import foldText from '@/utils/foldText';
 import memoizeWeakly from '@/utils/memoizeWeakly';
 
 import { amountKeysOf, amountTest } from './amountTest';
 import { personTest } from './findPeople';
 import type { PinyinKeys } from './pinyinKeys';
-import { foldFields, type SearchWord, searchWordsOf } from './searchWords';
+import { foldField, foldFields, narrowedBy, type SearchWord, searchWordsOf } from './searchWords';
 
 export interface GiftSearchScope extends Pick<JournalTables, 'people' | 'labels'> {
   occasionName: (occasion: Occasion) => string;
@@ -20,37 +19,42 @@ export const searchEntryOf = memoizeWeakly(({ title, notes, amount, currency }: 
   amountKeys: amount === undefined ? '' : amountKeysOf(amount, currency),
 }));
 
-const foldedLabelOf = memoizeWeakly((label: Label) => foldText(label.name));
+const foldedLabelOf = memoizeWeakly((label: Label) => foldField(label.name));
 
 const idsOf = (rows: readonly { id: string }[]) =>
   new Set<string | undefined>(rows.map((row) => row.id));
 
-function giftTest(
-  { people, labels, occasionName, pinyinKeys }: GiftSearchScope,
+function giftsWith(
   word: SearchWord,
   isInAmount: ReturnType<typeof amountTest>,
+  gifts: readonly Gift[],
+  { people, labels, occasionName, pinyinKeys }: GiftSearchScope,
 ) {
   const isPerson = personTest(word, pinyinKeys);
   const labelIds = idsOf(labels.all().filter((label) => word.isInName(foldedLabelOf(label))));
   const isFoundLabel = (id: string) => labelIds.has(id);
+  const peopleAsked =
+    gifts.length < people.all().length
+      ? people.pick(gifts.flatMap((gift) => gift.personId ?? []))
+      : people.all();
   const personIds = idsOf(
-    people.all().filter((person) => isPerson(person) || person.labelIds.some(isFoundLabel)),
+    peopleAsked.filter((person) => isPerson(person) || person.labelIds.some(isFoundLabel)),
   );
   const occasions = new Set<Occasion | undefined>(
-    OCCASIONS.filter((occasion) => word.isInText(foldText(occasionName(occasion)))),
+    OCCASIONS.filter((occasion) => word.isInText(foldField(occasionName(occasion)))),
   );
-  return (gift: Gift) => {
+  return gifts.filter((gift) => {
     if (personIds.has(gift.personId)) return true;
     if (labelIds.has(gift.shopLabelId) || occasions.has(gift.occasion)) return true;
     const { text, amountKeys } = searchEntryOf(gift);
     return word.isInText(text) || isInAmount(amountKeys, gift.currency);
-  };
+  });
 }
 
 /** The gifts in which every word is found, in the order given. A blank query gives `gifts` itself. */
-export const findGifts = (scope: GiftSearchScope, gifts: readonly Gift[], query: string) =>
-  searchWordsOf(query).reduce(
-    (found, word, index, words) =>
-      found.length === 0 ? found : found.filter(giftTest(scope, word, amountTest(words, index))),
-    gifts,
+export function findGifts(scope: GiftSearchScope, gifts: readonly Gift[], query: string) {
+  const words = searchWordsOf(query);
+  return narrowedBy(words, gifts, (found, word, index) =>
+    giftsWith(word, amountTest(words, index), found, scope),
   );
+}

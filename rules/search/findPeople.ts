@@ -2,7 +2,7 @@ import type { Person } from '@/types/person';
 import memoizeWeakly from '@/utils/memoizeWeakly';
 
 import { mayBePinyin, type PinyinKeys } from './pinyinKeys';
-import { FIELD_BREAK, foldFields, type SearchWord, searchWordsOf } from './searchWords';
+import { FIELD_BREAK, foldFields, narrowedBy, type SearchWord, searchWordsOf } from './searchWords';
 
 export const foldedNamesOf = memoizeWeakly(({ name, reading }: Person) =>
   foldFields(name, reading),
@@ -18,4 +18,6 @@ export function personTest(word: SearchWord, pinyinKeys?: PinyinKeys): (person: 
 
 /** By name and reading, in the order given. A blank query gives `people` itself. */
 export const findPeople = (people: readonly Person[], query: string, pinyinKeys?: PinyinKeys) =>
-  searchWordsOf(query).reduce((found, word) => found.filter(personTest(word, pinyinKeys)), people);
+  narrowedBy(searchWordsOf(query), people, (found, word) =>
+    found.filter(personTest(word, pinyinKeys)),
+  );

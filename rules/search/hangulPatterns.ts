@@ -10,11 +10,17 @@ export const FOLDED_INITIAL = /[\u1100-\u1112]/;
 
 /** The last, in Unicode's order, of the vowels and the finals that one more key can make. */
 const LAST_VOWEL_FROM: Record<string, string> = { ㅗ: 'ㅗㅣ', ㅜ: 'ㅜㅣ', ㅡ: 'ㅡㅣ' };
-const LAST_FINAL_FROM: Record<string, string> = { ㄱ: 'ㄱㅅ', ㄴ: 'ㄴㅎ', ㄹ: 'ㄹㅎ', ㅂ: 'ㅂㅅ' };
+const LAST_FINAL_FROM: Record<string, string> = {
+  ㄱ: 'ㄱㅅ',
+  ㄴ: 'ㄴㅎ',
+  ㄹ: 'ㄹㅎ',
+  ㅂ: 'ㅂㅅ',
+  ㅅ: 'ㅆ',
+};
 
-/** Keyboards join the initials ㄱㅅ into ㄳ, and ten-key ones show dots while a vowel is built. */
-export const withoutKeyboardArtifacts = (query: string) =>
-  query.replace(/[ㄳㄵㄶㄺ-ㅀㅄ]/g, (pair) => disassemble(pair)).replace(/[ㆍ\u119e\u11a2]+$/, '');
+/** Keyboards join the initials ㄱㅅ into the one letter ㄳ. */
+export const withConsonantsApart = (text: string) =>
+  text.replace(/[ㄳㄵㄶㄺ-ㅀㅄ]/g, (pair) => disassemble(pair));
 
 /** Matches a consonant, and every syllable that begins with it. */
 export function initialPattern(consonant: string): string {
