@@ -1,3 +1,4 @@
+import { addServiceWorker } from './lib/addServiceWorker';
 import { runOrExit } from './lib/run';
 import { WEB_FOLDER } from './lib/webBuild';
 
@@ -9,3 +10,5 @@ runOrExit('expo', [
   WEB_FOLDER,
   ...process.argv.slice(2),
 ]);
+
+void addServiceWorker(WEB_FOLDER);

@@ -1,5 +1,7 @@
 import { expect, test as plainTest } from '@playwright/test';
 
+const PLAYWRIGHTS_OWN = 'Service Worker registration blocked by Playwright';
+
 /**
  * Fails a test whose pages log an error or a warning, throw, or call another origin. A test that
  * provokes one on purpose takes `complaints`, checks the list and empties it.
@@ -9,7 +11,7 @@ export const test = plainTest.extend({
     async ({ context, baseURL }, provide) => {
       const complaints = [];
       context.on('console', (message) => {
-        if (['error', 'warning'].includes(message.type())) {
+        if (['error', 'warning'].includes(message.type()) && message.text() !== PLAYWRIGHTS_OWN) {
           complaints.push(`${message.type()}: ${message.text()} (${message.location().url})`);
         }
       });
