@@ -33,12 +33,20 @@ const aliasesWith = (standIns) => ({
 const nodeProject = {
   displayName: 'node',
   testMatch: ['<rootDir>/test/**/*.test.ts'],
-  testPathIgnorePatterns: ['<rootDir>/test/phone/'],
+  testPathIgnorePatterns: ['/test/phone/', '/test/release/'],
   // Plain Node, but compiled as for a phone.
   transform: transformsFor('ios'),
   transformIgnorePatterns: transformingOnly(ES_MODULES),
   moduleNameMapper: aliasesWith(standInsFrom('dev/fakes')),
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpProperties.ts'],
+};
+
+// These run Expo's own export and prebuild, which take minutes.
+const releaseProject = {
+  ...nodeProject,
+  displayName: 'release',
+  testMatch: ['<rootDir>/test/release/**/*.test.ts'],
+  testPathIgnorePatterns: [],
 };
 
 const phoneProject = (platform) => ({
@@ -60,7 +68,7 @@ const phoneProject = (platform) => ({
 
 /** @type {import('jest').Config} */
 module.exports = {
-  projects: [nodeProject, phoneProject('ios'), phoneProject('android')],
+  projects: [nodeProject, phoneProject('ios'), phoneProject('android'), releaseProject],
   // The first test to render a screen also waits for React Native to be compiled.
   testTimeout: 120_000,
 };

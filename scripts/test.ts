@@ -11,7 +11,6 @@ interface Tally {
 }
 
 const REPORTS = '.cache/reports';
-const JEST_REPORT = `${REPORTS}/jest.json`;
 const BROWSER_REPORT = `${REPORTS}/browser.json`;
 
 const asOneCheck = (ok: boolean): Tally => ({ passed: Number(ok), failed: Number(!ok) });
@@ -26,10 +25,10 @@ function asReported<Report>(ok: boolean, file: string, count: (report: Report) =
 const check = (command: string, args: string) => () =>
   asOneCheck(succeeds(command, args.split(' ')));
 
-const unitTests = () =>
+const jestTests = (file: string, args: string) => () =>
   asReported<{ numPassedTests: number; numFailedTests: number }>(
-    succeeds('jest', ['--json', '--outputFile', JEST_REPORT]),
-    JEST_REPORT,
+    succeeds('jest', [...args.split(' '), '--json', '--outputFile', `${REPORTS}/${file}`]),
+    `${REPORTS}/${file}`,
     (report) => ({ passed: report.numPassedTests, failed: report.numFailedTests }),
   );
 
@@ -47,11 +46,8 @@ const STEPS = {
   Lint: check('eslint', '--max-warnings 0'),
   Formatting: check('prettier', '--check .'),
   Types: check('tsx', 'scripts/typecheck.ts'),
-  'Unit tests': unitTests,
-  'Phone bundles': check(
-    'expo',
-    'export -p android -p ios --no-bytecode --output-dir .cache/phones',
-  ),
+  'Unit tests': jestTests('unit.json', '--ignoreProjects release --workerIdleMemoryLimit 2GB'),
+  'Phone exports and release tests': jestTests('release.json', '--selectProjects release -i'),
   'Web build': check('tsx', 'scripts/build.ts'),
   'Browser tests': browserTests,
 };

@@ -11,7 +11,11 @@ export const OFFLINE_EXPO = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-const PACKAGE_OF: Record<string, string> = { playwright: '@playwright/test', tsc: 'typescript' };
+const PACKAGE_OF: Record<string, string> = {
+  'expo-modules-autolinking': 'expo',
+  playwright: '@playwright/test',
+  tsc: 'typescript',
+};
 
 /** The script behind a package's command. Node runs it with no shell, so alike on every system. */
 export function scriptOf(command: string): string {

@@ -1,0 +1,11 @@
+import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+
+const { updateAndroidBuildProperty } = AndroidConfig.BuildProperties;
+
+const withGradleProperty: ConfigPlugin<[name: string, value: string]> = (config, [name, value]) =>
+  withGradleProperties(config, (mod) => {
+    mod.modResults = updateAndroidBuildProperty(mod.modResults, name, value);
+    return mod;
+  });
+
+export default withGradleProperty;
