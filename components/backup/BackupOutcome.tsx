@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import AppText from '@/components/AppText';
+import Icon from '@/components/Icon';
+import useAnnouncement from '@/hooks/useAnnouncement';
+import { space } from '@/theme/measures';
+
+interface BackupOutcomeProps {
+  heading: string;
+  hint: string;
+  children: ReactNode;
+}
+
+/** The page that follows a progress bar. */
+export default function BackupOutcome({ heading, hint, children }: BackupOutcomeProps) {
+  useAnnouncement(heading);
+  return (
+    // It may hold no control, and a keyboard must still be able to scroll it.
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <View role="alert" style={styles.top}>
+        <Icon name="check-circle" size={48} tone="received" />
+        <AppText variant="title" level={2} centered>
+          {heading}
+        </AppText>
+        <AppText tone="muted" centered>
+          {hint}
+        </AppText>
+      </View>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.between, padding: space.edge },
+  top: { alignItems: 'center', gap: space.tight, paddingVertical: space.gap },
+});
