@@ -7,9 +7,11 @@ const fileAt = (path: string) => new File(Paths.document, path);
 function pathsBelow(folder: string): string[] {
   const directory = new Directory(Paths.document, folder);
   if (!directory.exists) return [];
-  return directory.list().flatMap((entry) => {
-    const path = `${folder}/${entry.name}`;
-    return entry instanceof Directory ? pathsBelow(path) : path;
+  // Names only: `list()` would parse a URL and make a native object for each of thousands of files.
+  return (directory.info().files ?? []).flatMap((name) => {
+    const path = `${folder}/${name}`;
+    const isFolder = !name.includes('.') && new Directory(directory, name).exists;
+    return isFolder ? pathsBelow(path) : path;
   });
 }
 
@@ -31,5 +33,23 @@ export default {
   remove: async (path) => {
     const file = fileAt(path);
     if (file.exists) file.delete();
+  },
+  link: async (path) => {
+    const file = fileAt(path);
+    return file.exists ? { uri: file.uri, release: () => {} } : undefined;
+  },
+  adopt: async (temporaryUri, path) => {
+    const file = fileAt(path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(temporaryUri).move(file, { overwrite: true });
+  },
+  dropTemporary: (uri) => {
+    // For a type it doesn't know, Android's picker hands over the user's own document, not a copy.
+    if (!uri.startsWith('file:')) return;
+    try {
+      new File(uri).delete();
+    } catch {
+      // It is gone already, or will go when the system clears the cache.
+    }
   },
 } satisfies FileStore;

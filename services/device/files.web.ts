@@ -20,4 +20,16 @@ export default {
     await set(path, new Blob([bytes], { type: 'image/jpeg' }), database);
   },
   remove: (path) => del(path, database),
+  link: async (path) => {
+    const blob = await blobAt(path);
+    if (!blob) return undefined;
+    const uri = URL.createObjectURL(blob);
+    return { uri, release: () => URL.revokeObjectURL(uri) };
+  },
+  adopt: async (temporaryUri, path) => {
+    const response = await fetch(temporaryUri);
+    await set(path, await response.blob(), database);
+    URL.revokeObjectURL(temporaryUri);
+  },
+  dropTemporary: (uri) => URL.revokeObjectURL(uri),
 } satisfies FileStore;
