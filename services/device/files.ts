@@ -1,22 +1,27 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileStore } from './files.types';
 
 const fileAt = (path: string) => new File(Paths.document, path);
 
-function pathsBelow(folder: string): string[] {
+async function pathsBelow(folder: string): Promise<string[]> {
   const directory = new Directory(Paths.document, folder);
   if (!directory.exists) return [];
-  // Names only: `list()` would parse a URL and make a native object for each of thousands of files.
-  return (directory.info().files ?? []).flatMap((name) => {
+  const paths: string[] = [];
+  // The one call that reads only names, off the JavaScript thread. `list()` makes a native object
+  // for each of thousands of files, and `info()` adds up their sizes.
+  for (const name of await readDirectoryAsync(directory.uri)) {
     const path = `${folder}/${name}`;
     const isFolder = !name.includes('.') && new Directory(directory, name).exists;
-    return isFolder ? pathsBelow(path) : path;
-  });
+    if (isFolder) paths.push(...(await pathsBelow(path)));
+    else paths.push(path);
+  }
+  return paths;
 }
 
 export default {
-  list: async (folder) => pathsBelow(folder),
+  list: pathsBelow,
   size: async (path) => {
     const file = fileAt(path);
     return file.exists ? file.size : undefined;
