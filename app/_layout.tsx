@@ -6,6 +6,7 @@ import AppColumn from '@/components/AppColumn';
 import DialogHost from '@/components/DialogHost';
 import JournalGate from '@/components/JournalGate';
 import NavigationColors from '@/components/NavigationColors';
+import ReminderRunner from '@/components/reminders/ReminderRunner';
 import ToastHost from '@/components/ToastHost';
 import { AppearanceProvider } from '@/contexts/AppearanceContext';
 
@@ -26,6 +27,7 @@ export default function RootLayout() {
                   <NavigationColors>
                     <Stack screenOptions={{ headerShown: false }} />
                   </NavigationColors>
+                  <ReminderRunner />
                 </JournalGate>
               </ToastHost>
             </DialogHost>

@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { type HostInstance, StyleSheet, View } from 'react-native';
+import { type HostInstance, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -15,8 +15,9 @@ import FooterBar from './FooterBar';
 import ScreenFrame from './ScreenFrame';
 import type { TopBarProps } from './TopBar';
 
-/** Under the caret: the rest of the field, and the first line of what answers it. */
-const ROOM_BELOW_CARET = 88;
+/** Keeps the rest of the field in view and, where the phone is tall enough, its suggestions. */
+const roomBelowCaret = (windowHeight: number) =>
+  Math.max(24, Math.min(180, windowHeight / 2 - 260));
 
 interface FormFrameProps extends TopBarProps {
   /** Buttons, which ride above the keyboard. */
@@ -40,6 +41,7 @@ export default function FormFrame({
 }: FormFrameProps) {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const [footHeight, setFootHeight] = useState(0);
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
   const fields = useRef<HostInstance>(null);
@@ -59,7 +61,7 @@ export default function FormFrame({
         {header}
         <KeyboardAwareScrollView
           ref={scroll}
-          bottomOffset={footHeight - bottom + ROOM_BELOW_CARET}
+          bottomOffset={footHeight - bottom + roomBelowCaret(height)}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
         >

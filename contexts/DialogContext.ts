@@ -9,7 +9,7 @@ export interface Question<Answer extends string = string> {
   title: string;
   message?: string;
   /** With no answers it is a notice, with OK as its one button. */
-  answers?: readonly { id: Answer; label: string; tone?: Tone }[];
+  answers?: readonly { id: Answer; label: string; tone?: Tone; look?: 'outlined' }[];
   /** In place of Cancel. */
   dismissLabel?: string;
 }

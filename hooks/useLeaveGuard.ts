@@ -2,8 +2,7 @@ import { type Href, usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsk } from '@/contexts/DialogContext';
-
+import useDiscardQuestion from './useDiscardQuestion';
 import useGoBack from './useGoBack';
 
 /**
@@ -15,20 +14,12 @@ export default function useLeaveGuard(
   { home, onDiscard }: { home?: Href; onDiscard?: () => void } = {},
 ): () => void {
   const { t } = useTranslation();
-  const ask = useAsk();
+  const confirmDiscard = useDiscardQuestion();
   const goBack = useGoBack(home);
   const [isLeaving, setLeaving] = useState(false);
 
   const stopGuarding = usePreventRemove(hasChanges && !isLeaving, async ({ repeat }) => {
-    const answer = await ask({
-      icon: 'exclamation-circle',
-      tone: 'warning',
-      title: t('common.unsaved.title'),
-      message: t('common.unsaved.message'),
-      dismissLabel: t('common.unsaved.keepEditing'),
-      answers: [{ id: 'discard', label: t('common.discard'), tone: 'danger' }],
-    });
-    if (!answer) return;
+    if (!(await confirmDiscard(t('common.unsaved.keepEditing')))) return;
     setLeaving(true);
     onDiscard?.();
     repeat();

@@ -20,16 +20,20 @@ export function giftPatched(
   return { put: { gifts } };
 }
 
+/** The gifts that answer any of `giftIds`, each without its link. */
+export function returnGiftsUnlinked(journal: Journal, giftIds: readonly string[], now: string) {
+  const answered = new Set<string | undefined>(giftIds);
+  return journal.timeline
+    .filter((gift) => answered.has(gift.returnForId) && !answered.has(gift.id))
+    .map((gift): Gift => ({ ...gift, returnForId: undefined, updatedAt: now }));
+}
+
 /** Removes gifts with their photos. A return gift for one of them stays, and loses its link. */
-export function giftsRemoved(
+export const giftsRemoved = (
   journal: Journal,
   giftIds: readonly string[],
   { now }: EditContext,
-): JournalChange {
-  const gone = new Set<string | undefined>(giftIds);
-  const unlinked = journal.timeline
-    .filter((gift) => gone.has(gift.returnForId) && !gone.has(gift.id))
-    .map((gift) => ({ ...gift, returnForId: undefined, updatedAt: now }));
-  const photos = journal.gifts.pick(giftIds).flatMap((gift) => gift.photoIds);
-  return { put: { gifts: unlinked }, remove: { gifts: giftIds, photos } };
-}
+): JournalChange => ({
+  put: { gifts: returnGiftsUnlinked(journal, giftIds, now) },
+  remove: { gifts: giftIds, photos: journal.gifts.pick(giftIds).flatMap((gift) => gift.photoIds) },
+});

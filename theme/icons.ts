@@ -4,6 +4,8 @@ export type IconName = keyof typeof FontAwesome.glyphMap;
 
 export const directionIcons = { given: 'arrow-up', received: 'arrow-down' } as const;
 
+export const statusIcons = { done: 'check', planned: 'clock-o' } as const;
+
 export const occasionIcons = {
   birthday: 'birthday-cake',
   wedding: 'heart',

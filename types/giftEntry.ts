@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema } from './fields';
+import { idSchema } from './fields';
 import { giftSchema } from './gift';
 import { labelSchema } from './label';
 import { storedPictureSchema } from './photo';
@@ -42,9 +42,11 @@ export const giftEntrySchema = z.object({
 
 export const giftDraftSchema = z.object({
   id: idSchema,
-  isEdit: z.boolean(),
-  savedAt: instantSchema,
   entry: giftEntrySchema,
+  /** For an edit, the gift as the editor found it. */
+  original: giftEntrySchema.optional(),
+  /** The gifts saved earlier in the same batch. */
+  batchIds: z.array(idSchema),
 });
 
 export type LabelChoice = z.infer<typeof labelChoiceSchema>;

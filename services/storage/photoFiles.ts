@@ -1,5 +1,6 @@
 import { photoFolderOf, thumbnailPathOf } from '@/rules/photoPaths';
 import files from '@/services/device/files';
+import type { StoredPicture } from '@/types/photo';
 
 import { leaveToSweep } from './journalStorage';
 
@@ -18,4 +19,9 @@ export async function sweepPhotoFiles(storeId: string, pathsInUse: readonly stri
   const kept = new Set(withThumbnails(pathsInUse));
   const paths = await files.list(photoFolderOf(storeId));
   await removeEach(paths.filter((path) => !kept.has(path)));
+}
+
+export async function picturesOnDisk(pictures: readonly StoredPicture[]): Promise<StoredPicture[]> {
+  const sizes = await Promise.all(pictures.map(({ filePath }) => files.size(filePath)));
+  return pictures.filter((_picture, index) => sizes[index]);
 }
