@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 
 export interface DeviceLocale {
   /** Language codes such as `ja`, the most preferred first. */
