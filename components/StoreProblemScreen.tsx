@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsk } from '@/contexts/DialogContext';
@@ -6,6 +7,7 @@ import type { StoreProblem } from '@/services/storage/journalStorage';
 import { openJournal, replaceJournal } from '@/stores/journalLifecycle';
 import { blankJournal } from '@/stores/journalStore';
 
+import ImportFlow from './backup/ImportFlow';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import ScreenFrame from './ScreenFrame';
@@ -14,6 +16,8 @@ export default function StoreProblemScreen({ problem }: { problem: StoreProblem 
   const { t } = useTranslation();
   const ask = useAsk();
   const attempt = useAttempt();
+  const [isImporting, setImporting] = useState(false);
+  if (isImporting) return <ImportFlow onClose={() => setImporting(false)} />;
 
   const startAfresh = async () => {
     const answer = await ask({
@@ -35,6 +39,11 @@ export default function StoreProblemScreen({ problem }: { problem: StoreProblem 
         hint={t(`common.store.${problem}.hint`)}
       >
         <Button icon="refresh" label={t('common.tryAgain')} onPress={openJournal} />
+        <Button
+          look="outlined"
+          label={t('backup.import.title')}
+          onPress={() => setImporting(true)}
+        />
         {problem !== 'newer' && (
           <Button
             look="plain"

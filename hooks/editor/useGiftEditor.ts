@@ -62,7 +62,6 @@ export default function useGiftEditor(start: GiftDraft, isResumed: boolean) {
     setAwaitingPhotos(intake.isBusy);
     const hasEveryPhoto = await intake.whenIdle();
     setAwaitingPhotos(false);
-    if (!hasEveryPhoto) form.setError('photos', { message: 'refused' });
     const checked = hasEveryPhoto ? await checkedEntryOf(form) : undefined;
     if (!checked) {
       setRefusals(refusals + 1);

@@ -51,14 +51,14 @@ export default function entrySaved(
   const people = meant.kind === 'new' ? [newPersonOf(entry, personLabel.ids, context)] : [];
 
   const before = journal.gifts.get(entry.giftId);
-  const status = statusOfEntry(entry, today);
+
   const answered = journal.gifts.get(entry.returnForId ?? undefined);
   const isReturnGift = entry.direction === 'given' && answered?.direction === 'received';
   const gift: Gift = {
     id: entry.giftId,
     title: entry.title,
     direction: entry.direction,
-    status,
+    status: statusOfEntry(entry, today),
     personId: (meant.person ?? people[0])?.id,
     date: entry.date,
     amount,
@@ -66,8 +66,7 @@ export default function entrySaved(
     occasion: entry.occasion ?? undefined,
     shopLabelId: shop.ids[0],
     notes: entry.notes,
-    reminderDaysBefore:
-      status === 'planned' && entry.hasReminder ? entry.reminderDaysBefore : undefined,
+    reminderDaysBefore: entry.hasReminder ? entry.reminderDaysBefore : undefined,
     ...thankYouOf(entry, today),
     returnForId: isReturnGift ? answered.id : undefined,
     photoIds: entry.photos.map(({ id }) => id),

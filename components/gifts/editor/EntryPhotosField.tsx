@@ -15,9 +15,7 @@ export default function EntryPhotosField({
   const [photos, , problem] = useEntryField('photos');
   const [date, setDate] = useEntryField('date');
   const error =
-    problem === 'refused'
-      ? t('editor.photoRefused')
-      : problem && photos.length > MAX_PHOTOS && t('editor.tooManyPhotos', { limit: MAX_PHOTOS });
+    problem && photos.length > MAX_PHOTOS && t('editor.tooManyPhotos', { limit: MAX_PHOTOS });
   return (
     <FormField error={error || undefined}>
       <PhotoField photos={photos} intake={intake} date={date} onUseDay={setDate} />
