@@ -1,9 +1,11 @@
 /** Anything but ASCII, 、。, whole kana, common ideographs and whole Hangul syllables. */
 const MAY_HAVE_OTHER_FORMS = /[^\s!-~、。ぁ-ゖァ-ー\u4e00-\u9fff가-힣]/;
 
+/** Normalizing would join the letters of ㅋㅠ into the syllable 큐. */
+const ALL_BUT_LONE_HANGUL = /[^ㄱ-ㆎ]+/g;
 const INVISIBLE = /[\ufe00-\ufe0f\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 const IDEOGRAPH_VARIANT_SELECTOR = /[\u{e0100}-\u{e01ef}]/gu;
-const ACCENTED_LATIN = /([a-zæðøđħıłœ])[\u0300-\u036f]+/g;
+const ACCENTED_LATIN = /([a-zßæðøđħıłœ])[\u0300-\u036f]+/g;
 const KATAKANA = /[ァ-ヶヽヾ]/g;
 const KATAKANA_TO_HIRAGANA = 'あ'.charCodeAt(0) - 'ア'.charCodeAt(0);
 
@@ -28,7 +30,7 @@ const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g')
 
 const inPlainForms = (text: string) =>
   text
-    .normalize('NFKD')
+    .replace(ALL_BUT_LONE_HANGUL, (run) => run.normalize('NFKD'))
     .toLowerCase()
     .replace(INVISIBLE, '')
     .replace(IDEOGRAPH_VARIANT_SELECTOR, '')

@@ -5,8 +5,7 @@ import {
   disassembleCompleteCharacter,
 } from 'es-hangul';
 
-/** Folding turns a consonant typed alone into one of these initial forms. */
-export const FOLDED_INITIAL = /[\u1100-\u1112]/;
+export const LONE_CONSONANT = /[ㄱ-ㅎ]/;
 
 /** The last, in Unicode's order, of the vowels and the finals that one more key can make. */
 const LAST_VOWEL_FROM: Record<string, string> = { ㅗ: 'ㅗㅣ', ㅜ: 'ㅜㅣ', ㅡ: 'ㅡㅣ' };
@@ -23,16 +22,12 @@ export const withConsonantsApart = (text: string) =>
   text.replace(/[ㄳㄵㄶㄺ-ㅀㅄ]/g, (pair) => disassemble(pair));
 
 /** Matches a consonant, and every syllable that begins with it. */
-export function initialPattern(consonant: string): string {
-  const initial = consonant.normalize('NFKC');
-  const first = `${initial}\u1161`.normalize('NFC');
-  const last = `${initial}\u1175\u11c2`.normalize('NFC');
-  return `[${initial}${first}-${last}]`;
-}
+export const initialPattern = (consonant: string) =>
+  `[${consonant}${combineCharacter(consonant, 'ㅏ')}-${combineCharacter(consonant, 'ㅣ', 'ㅎ')}]`;
 
 /** Matches what a character still being composed can become: 미 may be 민, and 밋 may be 미수. */
 export function unfinishedPattern(character: string): string | undefined {
-  if (FOLDED_INITIAL.test(character)) return initialPattern(character);
+  if (LONE_CONSONANT.test(character)) return initialPattern(character);
   const letters = disassembleCompleteCharacter(character);
   if (!letters) return undefined;
 

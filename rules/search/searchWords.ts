@@ -1,8 +1,8 @@
 import foldText from '@/utils/foldText';
 
 import {
-  FOLDED_INITIAL,
   initialPattern,
+  LONE_CONSONANT,
   unfinishedPattern,
   withConsonantsApart,
 } from './hangulPatterns';
@@ -29,7 +29,7 @@ export const foldFields = (first: string, second: string | undefined) =>
 /** A longer word was pasted, not typed, and could be more than a pattern can hold. */
 const LONGEST_TYPED_WORD = 100;
 
-const EVERY_INITIAL = new RegExp(FOLDED_INITIAL, 'g');
+const EVERY_INITIAL = new RegExp(LONE_CONSONANT, 'g');
 
 const literalPattern = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
@@ -47,7 +47,7 @@ function searchWord(typed: string, isBeingTyped: boolean): SearchWord {
   const ending = (isBeingTyped && folded && unfinishedPattern(folded.slice(-1))) || '';
   const start = literalPattern(ending ? folded.slice(0, -1) : folded);
   const isInText = ending ? patternTest(start + ending) : isContained;
-  const isInName = FOLDED_INITIAL.test(start)
+  const isInName = LONE_CONSONANT.test(start)
     ? patternTest(start.replace(EVERY_INITIAL, initialPattern) + ending)
     : isInText;
   return { typed, folded, isInText, isInName };

@@ -19,6 +19,7 @@ test.each([
   ['김민수'.normalize('NFD'), '김 민수'],
   ['❤\ufe0f', '❤'],
   ['a\u200bb', 'ab'],
+  ['ß\u0301', 'ss'],
 ])('%s folds like %s', (text, other) => {
   expect(foldText(text)).toBe(foldText(other));
 });
@@ -27,6 +28,7 @@ test.each([
   ['が', 'か'],
   ['パン', 'バン'],
   ['민', '미'],
+  ['ㅋ ㅠ', '큐'],
   ['й', 'и'],
   ['C++', 'C'],
 ])('%s stays different from %s', (text, other) => {
@@ -38,9 +40,9 @@ const texts = fc.oneof(
   fc.string({ unit: fc.constantFrom(...'aÉßİΣかカｶﾞ゛\u3099\u0301ヷヿー김ㄱㅏ张 \n\u200b') }),
 );
 
-test('a text folds the same in every Unicode form, and folding it again changes nothing', () => {
+test('a text folds the same composed or decomposed, and folding it again changes nothing', () => {
   fc.assert(
-    fc.property(texts, fc.constantFrom('NFC', 'NFD', 'NFKC', 'NFKD'), (text, form) => {
+    fc.property(texts, fc.constantFrom('NFC', 'NFD'), (text, form) => {
       const folded = foldText(text);
       expect(foldText(text.normalize(form))).toBe(folded);
       expect(foldText(folded)).toBe(folded);

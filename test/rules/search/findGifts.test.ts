@@ -21,7 +21,7 @@ const journal = aJournal({
     aGift({ title: '축의금', personId: minsu.id, amount: '55000', currency: 'KRW' }),
     aGift({ title: 'Tea', personId: wei.id, amount: '12.50', currency: 'USD', notes: 'pot\nblue' }),
     aGift({ title: 'Scarf', personId: hanako.id, amount: '130000', shopLabelId: shop.id }),
-    aGift({ title: MARKUP, notes: '가방 멋진 선물, 고마서' }),
+    aGift({ title: MARKUP, notes: '가방 멋진 선물, 고마서 ㅋㅋㅠㅠ' }),
   ].reverse(),
 });
 
@@ -42,6 +42,7 @@ test.each([
   ['結婚', ['ご祝儀']],
   ['ㄱㅁㅅ', ['축의금']],
   ['축으', ['축의금']],
+  ['ㅠㅠ', [MARKUP]],
   ['zw', ['Tea']],
   ['さとう scarf', ['Scarf']],
   ['さとう blue', []],
