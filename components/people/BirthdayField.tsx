@@ -1,0 +1,60 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Chip from '@/components/Chip';
+import ChipRow from '@/components/ChipRow';
+import FormField from '@/components/FormField';
+import { BIRTHDAY_PARTS, type BirthdayProblem, type PersonEntry } from '@/rules/people/personEntry';
+import { space } from '@/theme/measures';
+import { type Birthday, birthdaySchema } from '@/types/person';
+
+import BirthdayPartPicker from './BirthdayPartPicker';
+
+/** What was picked stays in the form when the precision changes, until the save trims it. */
+export default function BirthdayField() {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController<PersonEntry, 'birthday'>({ name: 'birthday' });
+  const birthday = field.value;
+  const parts = BIRTHDAY_PARTS[birthday.birthdayPrecision];
+  const problem = fieldState.error?.message as BirthdayProblem | undefined;
+  const change = (changed: Partial<Birthday>) => field.onChange({ ...birthday, ...changed });
+
+  return (
+    <FormField
+      label={t('people.birthday.label')}
+      error={problem && t(`people.birthday.problem.${problem}`)}
+    >
+      <ChipRow role="radiogroup" label={t('people.birthday.label')}>
+        {birthdaySchema.shape.birthdayPrecision.options.map((birthdayPrecision) => (
+          <Chip
+            key={birthdayPrecision}
+            role="radio"
+            label={t(`people.birthday.precision.${birthdayPrecision}`)}
+            selected={birthdayPrecision === birthday.birthdayPrecision}
+            onPress={() => change({ birthdayPrecision })}
+          />
+        ))}
+      </ChipRow>
+      {parts.length > 0 && (
+        <View style={styles.parts}>
+          {parts.map((part) => (
+            <View key={part} style={styles.part}>
+              <BirthdayPartPicker
+                part={part}
+                value={birthday[part]}
+                invalid={problem === part || problem === 'noSuchDay' || problem === 'inFuture'}
+                onChange={(value) => change({ [part]: value })}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
+  part: { flexGrow: 1 },
+});
