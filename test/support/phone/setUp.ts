@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import './mockFolderNames';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -7,6 +9,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+jest.mock('expo-notifications', () => jest.requireActual('@/test/phone/mocks/expoNotifications'));
 
 // expo-router's testing library asks for Reanimated's mock, which lacks what sortables needs.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
