@@ -16,5 +16,8 @@ const isWhole =
 
 if (!isWhole) {
   const command = existsSync('package-lock.json') ? 'ci' : 'install';
-  execSync(`npm ${command} --include=dev --no-audit --no-fund`, { stdio: 'inherit' });
+  console.log('Installing packages. This takes a few minutes, once.');
+  execSync(`npm ${command} --include=dev --no-audit --no-fund --loglevel=error`, {
+    stdio: 'inherit',
+  });
 }
