@@ -58,7 +58,9 @@ export default function LabelList({ kind, labels, scrollableRef }: LabelListProp
           )}
           onDragEnd={({ fromIndex, toIndex }) => drop(list[fromIndex], toIndex - fromIndex)}
           customHandle
+          // A handle is for nothing else, so it drags at once, however quickly it is pulled.
           dragActivationDelay={0}
+          dragActivationFailOffset={Infinity}
           activeItemScale={1}
           inactiveItemOpacity={1}
           enableActiveItemSnap={false}

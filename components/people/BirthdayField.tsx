@@ -29,6 +29,7 @@ export default function BirthdayField() {
         {birthdaySchema.shape.birthdayPrecision.options.map((birthdayPrecision) => (
           <Chip
             key={birthdayPrecision}
+            grow
             role="radio"
             label={t(`people.birthday.precision.${birthdayPrecision}`)}
             selected={birthdayPrecision === birthday.birthdayPrecision}

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { ADD_BUTTON_CLEARANCE } from '@/components/AddButton';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
+import ListCell from '@/components/ListCell';
 import RemindersOffBanner from '@/components/reminders/RemindersOffBanner';
 import SearchField from '@/components/SearchField';
 import usePeopleList from '@/hooks/usePeopleList';
@@ -22,6 +24,7 @@ export default function PeopleList({ journal }: { journal: Journal }) {
   const { t } = useTranslation();
   const { people, query, setQuery, labelId, setLabelId } = usePeopleList(journal);
   const list = useRef<FlashListRef<Person>>(null);
+  useScrollToTop(list);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, labelId]);
@@ -61,6 +64,7 @@ export default function PeopleList({ journal }: { journal: Journal }) {
               </AppText>
             </View>
           }
+          CellRendererComponent={ListCell}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           // A browser takes any scroll for a drag, also the one that a new search causes.

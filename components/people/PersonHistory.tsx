@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import GiftCard from '@/components/gifts/GiftCard';
+import ListCell from '@/components/ListCell';
 import { giftsOfPerson, historyRowsOf } from '@/rules/people/history';
 import { space } from '@/theme/measures';
 import type { Journal } from '@/types/journal';
@@ -43,6 +44,7 @@ export default function PersonHistory({ journal, personId, header }: PersonHisto
         )
       }
       ListHeaderComponent={header}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import Badge from '@/components/Badge';
-import BadgeRow from '@/components/BadgeRow';
 import Card from '@/components/Card';
+import LabelBadges from '@/components/gifts/editor/LabelBadges';
 import Icon from '@/components/Icon';
 import RemindersOffBanner from '@/components/reminders/RemindersOffBanner';
 import { usePalette } from '@/contexts/AppearanceContext';
@@ -37,11 +37,7 @@ export default function PersonProfile({ person, labels }: PersonProfileProps) {
           ) : null}
         </View>
         <View style={styles.fitted}>
-          <BadgeRow>
-            {labelsOfPerson(labels, person).map(({ id, name }) => (
-              <Badge key={id} label={name} />
-            ))}
-          </BadgeRow>
+          <LabelBadges labels={labelsOfPerson(labels, person)} />
         </View>
       </View>
       {birthday ? (
