@@ -15,7 +15,7 @@ export const ROLES: Record<CastMember, Role> = {
   father: { labels: ['family'], birthday: ['full', -40, 64] },
   sister: { labels: ['family'], birthday: ['full', -11, 36] },
   grandmother: { labels: ['family'], birthday: ['monthDay', 130] },
-  nephew: { labels: ['relatives'], birthday: ['full', 23, 8] },
+  nephew: { labels: ['relatives'], birthday: ['full', 11, 8] },
   uncle: { labels: ['relatives'] },
   bestFriend: { labels: ['friends', 'university'], birthday: ['monthDay', -150] },
   classmate: { labels: ['friends', 'university'], birthday: ['monthDay', 47] },
@@ -82,7 +82,7 @@ export const WEDDING_GUESTS: [CastMember, returnGift?: Drawing][] = [
 ];
 
 export const ONE_OFFS: [days: number, ...Exchange][] = [
-  [38, 'given', 'classmate', money('wedding')],
+  [10, 'given', 'classmate', money('wedding')],
   [-1, 'received', 'neighbour', thing('thanks', 'fruit')],
   [-2, 'given', 'colleague', money('baby')],
   [-5, 'given', 'teacher', thing('thanks', 'book', 'bouquet')],

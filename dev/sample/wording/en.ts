@@ -46,7 +46,7 @@ export default {
   prices: ['24.99', '28', '32.5', '38', '45', '54', '68'],
   cash: {
     wedding: ['Wedding gift', '100', '150', '200'],
-    baby: ['Baby shower gift card', '50', '75'],
+    baby: ['Baby shower', '50', '75'],
     newYear: ['New Year pocket money', '20', '25'],
     condolence: ['Memorial donation', '50', '100'],
   },
