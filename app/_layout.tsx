@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -7,6 +6,7 @@ import DialogHost from '@/components/DialogHost';
 import JournalGate from '@/components/JournalGate';
 import NavigationColors from '@/components/NavigationColors';
 import ReminderRunner from '@/components/reminders/ReminderRunner';
+import ScreenStack from '@/components/ScreenStack';
 import ToastHost from '@/components/ToastHost';
 import { AppearanceProvider } from '@/contexts/AppearanceContext';
 
@@ -25,7 +25,7 @@ export default function RootLayout() {
               <ToastHost>
                 <JournalGate>
                   <NavigationColors>
-                    <Stack screenOptions={{ headerShown: false }} />
+                    <ScreenStack />
                   </NavigationColors>
                   <ReminderRunner />
                 </JournalGate>

@@ -50,5 +50,12 @@ export default function TabsLayout() {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 11, lineHeight: 15, fontWeight: '600', marginHorizontal: -5, maxWidth: 80 },
+  label: {
+    fontFamily: 'System',
+    fontSize: 11,
+    lineHeight: 15,
+    fontWeight: '600',
+    marginHorizontal: -5,
+    maxWidth: 80,
+  },
 });
