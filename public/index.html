@@ -38,6 +38,17 @@
       html {
         overscroll-behavior-y: none;
       }
+      /* Lines break between phrases in Japanese, and between words in Korean. */
+      html:lang(ja) {
+        word-break: auto-phrase;
+      }
+      html:lang(ko) {
+        word-break: keep-all;
+      }
+      /* The date field draws its own icon. */
+      input::-webkit-calendar-picker-indicator {
+        display: none;
+      }
     </style>
   </head>
   <body>
