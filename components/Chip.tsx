@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePalette } from '@/contexts/AppearanceContext';
 import type { IconName } from '@/theme/icons';
@@ -7,6 +7,9 @@ import { radius, space, TOUCH_TARGET } from '@/theme/measures';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+
+/** Four fit a row at 320 wide. With larger text, fewer do and the row wraps. */
+const SHARED_WIDTH = 64;
 
 interface ChipProps {
   label: string;
@@ -21,13 +24,14 @@ interface ChipProps {
 
 export default function Chip({ label, onPress, role = 'button', selected, icon, grow }: ChipProps) {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : Boolean(selected)}
       onPress={onPress}
-      style={[styles.target, grow && styles.grow]}
+      style={[styles.target, grow && { flexGrow: 1, flexBasis: SHARED_WIDTH * fontScale }]}
     >
       <View
         style={[
@@ -60,7 +64,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: space.tight,
   },
-  grow: { flexGrow: 1, minWidth: '20%' },
   chip: {
     minHeight: 36,
     flexDirection: 'row',
@@ -71,6 +74,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.pill,
   },
-  narrow: { paddingHorizontal: 6 },
+  narrow: { paddingHorizontal: 2 },
   label: { flexShrink: 1, fontWeight: '500' },
 });

@@ -46,13 +46,17 @@ export default function Overlay({ label, place, panelStyle, onClose, children }:
         <Animated.View
           style={[
             styles.layer,
-            { justifyContent: place, paddingTop: top + space.section },
+            { justifyContent: place, paddingTop: top + 2 * space.section },
             !isStill && rise,
           ]}
         >
           <View
             onAccessibilityEscape={onClose}
-            style={[styles.panel, { backgroundColor: palette.surface }, panelStyle]}
+            style={[
+              styles.panel,
+              { backgroundColor: palette.surface, boxShadow: `0 0 0 1px ${palette.rule}` },
+              panelStyle,
+            ]}
           >
             {children}
           </View>

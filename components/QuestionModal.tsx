@@ -48,7 +48,12 @@ export default function QuestionModal({ question, onAnswer }: QuestionModalProps
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: '88%', maxWidth: 400, marginBottom: space.section, borderRadius: radius.dialog },
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    marginBottom: 2 * space.section,
+    borderRadius: radius.dialog,
+  },
   content: { alignItems: 'center', gap: space.between, padding: space.section },
   words: { alignSelf: 'stretch' },
   buttons: { alignSelf: 'stretch', gap: space.between, marginTop: space.gap },

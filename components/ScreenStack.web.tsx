@@ -3,7 +3,8 @@ import {
   type NavigatorContentProps,
   StackRouter,
 } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+
+import StackedScreen from './StackedScreen.web';
 
 /**
  * In a browser the router's own stack takes covered screens out of the layout, so their lists lose
@@ -11,14 +12,10 @@ import { StyleSheet, View } from 'react-native';
  */
 function StackedScreens({ state, descriptors }: NavigatorContentProps<object>) {
   return state.routes.map(({ key }, index) => (
-    <View key={key} style={[StyleSheet.absoluteFill, index !== state.index && styles.covered]}>
+    <StackedScreen key={key} isOnTop={index === state.index}>
       {descriptors[key]?.render()}
-    </View>
+    </StackedScreen>
   ));
 }
 
 export default createStandardRouterNavigator(StackedScreens, StackRouter);
-
-const styles = StyleSheet.create({
-  covered: { visibility: 'hidden' },
-});

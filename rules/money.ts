@@ -10,6 +10,10 @@ export function amountFigure(amount: string, currency: string): string {
     .replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
+/** For a field, without commas: a digit more or less would turn one into a decimal point. */
+export const editableFigure = (amount: string, currency: string) =>
+  amountFigure(amount, currency).replace(/,|\.00$/g, '');
+
 /** `5,000 JPY` or `12.50 USD`, alike in every language. */
 export const moneyText = (amount: string, currency: string) =>
   `${amountFigure(amount, currency)} ${currency}`;

@@ -5,6 +5,7 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ADD_BUTTON_CLEARANCE } from '@/components/AddButton';
 import AppText from '@/components/AppText';
+import ListCell from '@/components/ListCell';
 import useDateWords from '@/hooks/useDateWords';
 import type { GiftView } from '@/hooks/useGiftBrowsing';
 import { GRID_COLUMNS, type GridRow, gridRowsOf } from '@/rules/giftGrid';
@@ -39,6 +40,7 @@ export default function GiftGrid({ gifts, journal, view, header }: GiftGridProps
       ref={list}
       data={gridRowsOf(gifts)}
       getItemType={kindOf}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       // A browser takes any scroll for a drag, and would drop the search field's focus.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Badge from '@/components/Badge';
 import Card from '@/components/Card';
-import LabelBadges from '@/components/gifts/editor/LabelBadges';
+import LabelBadges from '@/components/labels/LabelBadges';
 import Icon from '@/components/Icon';
 import RemindersOffBanner from '@/components/reminders/RemindersOffBanner';
 import { usePalette } from '@/contexts/AppearanceContext';

@@ -1,4 +1,4 @@
-import { amountFigure } from '@/rules/money';
+import { editableFigure } from '@/rules/money';
 import type { Gift } from '@/types/gift';
 import type { GiftEntry, LabelChoice } from '@/types/giftEntry';
 import type { Journal } from '@/types/journal';
@@ -48,7 +48,7 @@ export const entryOfGift = (journal: Journal, gift: Gift) =>
     photos: journal.photos
       .pick(gift.photoIds)
       .map(({ id, filePath, width, height }) => ({ id, filePath, width, height })),
-    amount: gift.amount === undefined ? '' : amountFigure(gift.amount, gift.currency),
+    amount: gift.amount === undefined ? '' : editableFigure(gift.amount, gift.currency),
     currency: gift.currency,
     occasion: gift.occasion ?? null,
     shop: choiceOfLabel(journal.labels.get(gift.shopLabelId)),

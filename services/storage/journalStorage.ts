@@ -28,6 +28,15 @@ export interface JournalStorage {
   sweep(): Promise<void>;
 }
 
+/** A write that reports failure may still have landed, and then the journal has changed. */
+async function commitRoot(rootText: string): Promise<void> {
+  try {
+    await keyValue.write(ROOT_KEY, rootText);
+  } catch (error) {
+    if ((await keyValue.read(ROOT_KEY)) !== rootText) throw error;
+  }
+}
+
 function storageHolding(storedRoot: StoreRoot, storedJournal: Journal): JournalStorage {
   let stored = { root: storedRoot, journal: storedJournal };
   return {
@@ -41,8 +50,7 @@ function storageHolding(storedRoot: StoreRoot, storedJournal: Journal): JournalS
         tag,
       );
       await keyValue.writeMany(freshShards);
-      // This write is the commit. If it fails it may still have landed, so the fresh shards stay.
-      await keyValue.write(ROOT_KEY, JSON.stringify(root));
+      await commitRoot(JSON.stringify(root));
       stored = { root, journal };
       keyValue.remove(staleKeys).catch(leaveToSweep);
     },

@@ -223,8 +223,8 @@ test('namesakes have to be told apart, and the chosen one shows past gifts', asy
 
   await button(page, 'Sato Mei Colleague 3 gifts').click();
   const past = page.getByRole('group', { name: 'Past gifts' });
-  await expect(past).toContainText('Last given: Bouquet, Oct 24, 2026');
-  await expect(past).toContainText('Last received: Envelope, May 12, 2024');
+  await expect(past).toContainText(/Last given: Bouquet\s*Oct 24, 2026/);
+  await expect(past).toContainText(/Last received: Envelope\s*May 12, 2024/);
   await expect(past.getByRole('group', { name: 'Given 6,600 JPY' })).toBeVisible();
   await button(page, 'Save').click();
   await expect(tiles(page)).toHaveCount(4);

@@ -147,3 +147,21 @@ test.describe('in Korea', () => {
     await expect(page.getByRole('group', { name: '받은 선물 1,050,000 KRW' })).toBeVisible();
   });
 });
+
+test('the same envelope a second time gets a question', async ({ page }) => {
+  const first = aGift({ personId: mei.id, date: '2026-11-14', amount: '30000' });
+  await openApp(page, { journal: aJournal({ people: [mei], gifts: [first] }), url: '/gift/new' });
+  await radio(page, 'Wedding').click();
+  await field(page, 'Person').pressSequentially('Sato Mei\n3万\n');
+  await button(page.getByRole('dialog', { name: 'Already entered?' }), 'Cancel').click();
+  expect((await storedJournal(page)).gifts.size).toBe(1);
+
+  await field(page, 'Amount').press('Enter');
+  await button(page, 'Save it anyway').click();
+  await expect(field(page, 'Person')).toBeFocused();
+  await page.keyboard.type('Sato Mei\n30000\n');
+  await button(page, 'It’s someone else with this name').click();
+  await expect(button(page, 'Saved: 2 gifts · 60,000 JPY')).toBeVisible();
+  const { timeline } = await storedJournal(page);
+  expect(timeline.map(({ personId }) => personId === mei.id)).toEqual([false, true, true]);
+});

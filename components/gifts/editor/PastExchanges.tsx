@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import DirectionAmount from '@/components/gifts/DirectionAmount';
 import TotalsLine from '@/components/gifts/TotalsLine';
+import LabelBadges from '@/components/labels/LabelBadges';
 import { usePalette } from '@/contexts/AppearanceContext';
 import useEntryField from '@/hooks/editor/useEntryField';
 import useDateWords from '@/hooks/useDateWords';
@@ -15,8 +16,6 @@ import { radius, space } from '@/theme/measures';
 import { DIRECTIONS } from '@/types/gift';
 import type { Journal } from '@/types/journal';
 import type { Person } from '@/types/person';
-
-import LabelBadges from './LabelBadges';
 
 interface PastExchangesProps {
   journal: Journal;
@@ -45,9 +44,14 @@ export default function PastExchanges({ journal, person }: PastExchangesProps) {
       <LabelBadges labels={labelsOfPerson(journal.labels, person)} />
       {latest.map(({ id, direction, title, date, amount, currency: itsCurrency }) => (
         <View key={id} style={styles.exchange}>
-          <AppText variant="secondary" tone="muted" numberOfLines={3} style={styles.about}>
-            {t(`editor.past.${direction}`, { title, date: dates.day(date) })}
-          </AppText>
+          <View style={styles.about}>
+            <AppText variant="secondary" numberOfLines={2}>
+              {t(`editor.past.${direction}`, { title })}
+            </AppText>
+            <AppText variant="caption" tone="muted">
+              {dates.day(date)}
+            </AppText>
+          </View>
           {amount !== undefined && (
             <DirectionAmount direction={direction} money={moneyText(amount, itsCurrency)} />
           )}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AddNamedRow from '@/components/AddNamedRow';
 import AppText from '@/components/AppText';
 import Touchable from '@/components/Touchable';
+import LabelBadges from '@/components/labels/LabelBadges';
 import { usePalette } from '@/contexts/AppearanceContext';
 import usePeopleSearch from '@/hooks/usePeopleSearch';
 import { labelsOfPerson } from '@/rules/labelChoices';
@@ -14,8 +15,6 @@ import { radius, space } from '@/theme/measures';
 import type { Journal } from '@/types/journal';
 import type { Person } from '@/types/person';
 import { tidyText } from '@/utils/text';
-
-import LabelBadges from './LabelBadges';
 
 const MOST_SUGGESTED = 4;
 

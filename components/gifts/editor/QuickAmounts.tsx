@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Chip from '@/components/Chip';
 import ChipRow from '@/components/ChipRow';
 import quickAmounts from '@/rules/entry/quickAmounts';
-import { amountFigure } from '@/rules/money';
+import { amountFigure, editableFigure } from '@/rules/money';
 import type { Gift } from '@/types/gift';
 
 interface QuickAmountsProps {
@@ -19,18 +19,15 @@ export default function QuickAmounts({ pastGifts, currency, amount, onChoose }: 
   if (amounts.length === 0) return null;
   return (
     <ChipRow scrolls role="radiogroup" label={t('editor.amount.quick')}>
-      {amounts.map((quick) => {
-        const figure = amountFigure(quick, currency).replace(/\.00$/, '');
-        return (
-          <Chip
-            key={quick}
-            role="radio"
-            label={figure}
-            selected={quick === amount}
-            onPress={() => onChoose(figure)}
-          />
-        );
-      })}
+      {amounts.map((quick) => (
+        <Chip
+          key={quick}
+          role="radio"
+          label={amountFigure(quick, currency).replace(/\.00$/, '')}
+          selected={quick === amount}
+          onPress={() => onChoose(editableFigure(quick, currency))}
+        />
+      ))}
     </ChipRow>
   );
 }
