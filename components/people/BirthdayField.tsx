@@ -27,14 +27,14 @@ export default function BirthdayField() {
     >
       <ChipRow role="radiogroup" label={t('people.birthday.label')}>
         {birthdaySchema.shape.birthdayPrecision.options.map((birthdayPrecision) => (
-          <Chip
-            key={birthdayPrecision}
-            grow
-            role="radio"
-            label={t(`people.birthday.precision.${birthdayPrecision}`)}
-            selected={birthdayPrecision === birthday.birthdayPrecision}
-            onPress={() => change({ birthdayPrecision })}
-          />
+          <View key={birthdayPrecision} style={styles.precision}>
+            <Chip
+              role="radio"
+              label={t(`people.birthday.precision.${birthdayPrecision}`)}
+              selected={birthdayPrecision === birthday.birthdayPrecision}
+              onPress={() => change({ birthdayPrecision })}
+            />
+          </View>
         ))}
       </ChipRow>
       {parts.length > 0 && (
@@ -56,6 +56,7 @@ export default function BirthdayField() {
 }
 
 const styles = StyleSheet.create({
+  precision: { flexGrow: 1, flexBasis: '40%' },
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
   part: { flexGrow: 1 },
 });

@@ -28,11 +28,12 @@ export default function PersonCard({ person, labels, giftCount }: PersonCardProp
     .map(({ name }) => name);
   const gifts = t('gifts.count', { count: giftCount });
   const spokenBirthday = birthday ? [`${t('people.birthday.label')} ${birthday}`] : [];
+  const spoken = [person.name, ...relationships, ...spokenBirthday, gifts];
 
   return (
     <Touchable
       role="button"
-      aria-label={[person.name, ...relationships, ...spokenBirthday, gifts].join(', ')}
+      aria-label={spoken.join(t('common.listSeparator'))}
       onPress={() => router.navigate(`/person/${person.id}`)}
       style={styles.target}
     >
