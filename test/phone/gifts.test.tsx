@@ -1,9 +1,10 @@
+import './mocks/androidPickerDialogs';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { router } from 'expo-router';
-import { AccessibilityInfo, Appearance, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, NativeModules, Platform } from 'react-native';
 
 import keyValue from '@/services/device/keyValue';
 import renderApp from '@/test/support/phone/renderApp';
@@ -21,15 +22,14 @@ const storedText = async () =>
   (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).flat().join();
 
 async function pickInSystemPicker(date) {
+  const picked = { timestamp: date.getTime(), utcOffset: 0 };
   if (Platform.OS === 'android') {
-    jest
-      .spyOn(DateTimePickerAndroid, 'open')
-      .mockImplementation(({ onValueChange }) => onValueChange({}, date));
+    NativeModules.RNCDatePicker.open.mockResolvedValueOnce({ action: 'dateSetAction', ...picked });
     return press('combobox', 'Date');
   }
   await press('combobox', 'Date');
   const [calendar] = screen.container.queryAll(({ type }) => type === 'RNDateTimePicker');
-  await fireEvent(calendar, 'change', { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } });
+  await fireEvent(calendar, 'change', { nativeEvent: picked });
   await press('button', 'OK');
 }
 
