@@ -7,10 +7,16 @@ import { FIELD_BREAK, type SearchWord } from './searchWords';
 const MOST_WORDS_IN_AN_AMOUNT = 3;
 
 /** An amount as printed, with its commas and without, folded, each between field breaks. */
-export function amountKeysOf(amount: string, currency: string): string {
+function printedKeysOf(amount: string, currency: string): string {
   const printed = moneyText(amount, currency).replace(' ', '').toLowerCase();
   return ['', printed, printed.replace(/,/g, ''), ''].join(FIELD_BREAK);
 }
+
+const keysByMoney: Record<string, string> = {};
+
+/** Amounts repeat a great deal, and printing one takes decimal arithmetic. */
+export const amountKeysOf = (amount: string, currency: string) =>
+  (keysByMoney[amount + currency] ??= printedKeysOf(amount, currency));
 
 function phrasesAround(words: readonly SearchWord[], index: number): SearchWord[][] {
   const phrases: SearchWord[][] = [];
@@ -36,7 +42,7 @@ export function amountTest(words: readonly SearchWord[], index: number) {
     if (words[index]?.folded === currency.toLowerCase()) return [FIELD_BREAK];
     const read = phrases.flatMap((phrase) => {
       const { amount } = readAmount(phrase.map((word) => word.typed).join(' '), currency);
-      return amount === undefined ? [] : amountKeysOf(amount, currency);
+      return amount === undefined ? [] : printedKeysOf(amount, currency);
     });
     return printedStarts.concat(read);
   }

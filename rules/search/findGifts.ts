@@ -43,11 +43,19 @@ function giftsWith(
   const occasions = new Set<Occasion | undefined>(
     OCCASIONS.filter((occasion) => word.isInText(foldField(occasionName(occasion)))),
   );
+  // Most of these sets are empty, and Hermes hashes the key even to ask an empty one.
+  const [hasPeople, hasLabels, hasOccasions] = [personIds, labelIds, occasions].map(
+    ({ size }) => size > 0,
+  );
   return gifts.filter((gift) => {
-    if (personIds.has(gift.personId)) return true;
-    if (labelIds.has(gift.shopLabelId) || occasions.has(gift.occasion)) return true;
     const { text, amountKeys } = searchEntryOf(gift);
-    return word.isInText(text) || isInAmount(amountKeys, gift.currency);
+    return (
+      word.isInText(text) ||
+      (hasOccasions && occasions.has(gift.occasion)) ||
+      (hasPeople && personIds.has(gift.personId)) ||
+      (hasLabels && labelIds.has(gift.shopLabelId)) ||
+      isInAmount(amountKeys, gift.currency)
+    );
   });
 }
 
