@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import '@/test/phone/mocks/androidPickerDialogs';
+
 import './mockFolderNames';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
