@@ -46,6 +46,7 @@ const STEPS = {
   Lint: check('eslint', '--max-warnings 0'),
   Formatting: check('prettier', '--check .'),
   Types: check('tsx', 'scripts/typecheck.ts'),
+  'Unused code': check('knip', '--no-progress'),
   'Unit tests': jestTests('unit.json', '--ignoreProjects release --workerIdleMemoryLimit 2GB'),
   'Phone exports and release tests': jestTests('release.json', '--selectProjects release -i'),
   'Web build': check('tsx', 'scripts/build.ts'),
