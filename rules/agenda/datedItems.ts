@@ -1,16 +1,9 @@
+import { dayToAnswer } from '@/rules/entry/followingTheDate';
 import { giftsBetween } from '@/rules/timeline';
 import type { Gift } from '@/types/gift';
 import type { Journal } from '@/types/journal';
 import type { Person } from '@/types/person';
-import {
-  type Day,
-  dayOf,
-  daysInMonth,
-  monthOf,
-  shiftDay,
-  type YearMonth,
-  yearOf,
-} from '@/utils/days';
+import { type Day, dayOf, daysInMonth, monthOf, type YearMonth, yearOf } from '@/utils/days';
 import memoizeWeakly from '@/utils/memoizeWeakly';
 import type { Shard } from '@/utils/ShardedTable';
 
@@ -35,8 +28,6 @@ export interface BirthdayItem {
 
 export type DatedItem = GiftItem | BirthdayItem;
 
-const DAYS_TO_THANK = 7;
-
 export const isMonthOnly = (item: DatedItem) =>
   item.kind === 'birthday' && item.source.birthdayPrecision === 'month';
 
@@ -52,8 +43,8 @@ const tasksInShard = memoizeWeakly((shard: Shard<Gift>) => {
   shard.forEach((source) => {
     if (source.status === 'planned') tasks.push({ kind: 'plan', day: source.date, source });
     if (source.thankYouState === 'pending' && source.direction === 'received') {
-      // An imported thank-you may have no due day.
-      const day = source.thankYouDue ?? shiftDay(source.date, DAYS_TO_THANK);
+      // An imported thank-you may have no due day. It counts as entered on its gift's day.
+      const day = source.thankYouDue ?? dayToAnswer(source.date, source.date);
       tasks.push({ kind: 'thankYou', day, source });
     }
   });

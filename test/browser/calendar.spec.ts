@@ -1,5 +1,6 @@
 import { aBirthday, aPlan, aThankYou } from '@/test/reminders/datedRecords';
 import { expect, expectAccessible, seedJournal, storedJournal, test } from '@/test/support/browser';
+import { button, heading } from '@/test/support/browser/giftScreens';
 import { aGift, aJournal } from '@/test/support/records';
 
 const mei = aBirthday('1990-06-17', { name: 'Mei' });
@@ -13,9 +14,6 @@ const family = {
     aThankYou('2026-06-11', { title: 'Melon', date: '2026-06-04', personId: ren.id }),
   ],
 };
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 async function openCalendar(page, records, address = '/calendar') {
   await page.clock.setFixedTime('2026-06-10T12:00+09:00');

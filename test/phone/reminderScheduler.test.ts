@@ -6,8 +6,6 @@ import { anId } from '@/test/support/records';
 
 import { AndroidImportance, notificationCenter } from './mocks/expoNotifications';
 
-jest.mock('expo-notifications', () => jest.requireActual('./mocks/expoNotifications'));
-
 const isAndroid = Platform.OS === 'android';
 const inAnHour = new Date(Date.now() + 3_600_000);
 
