@@ -73,5 +73,14 @@ export default function useImportFlow(onRestored: () => void) {
     }
   }
 
-  return { control, task, file, staged, isBusy, choose, open: () => void open(), replaceAll };
+  return {
+    control,
+    task,
+    file,
+    staged,
+    isBusy,
+    choose,
+    open: () => void open(),
+    replaceAll: () => void replaceAll(),
+  };
 }

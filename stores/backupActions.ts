@@ -11,7 +11,7 @@ import { ROOT_KEY } from '@/services/storage/storeFormat';
 import type { ByteSource, TaskWatch } from '@/types/backup';
 
 import { replaceJournal } from './journalLifecycle';
-import { changeSettings, commitEdit, currentJournal, newPhotoPath } from './journalStore';
+import { changeSettings, currentJournal, newPhotoPath } from './journalStore';
 
 /** A cancelled export deletes its file before the next one makes a file of the same name. */
 const inExportQueue = pLimit(1);
@@ -43,19 +43,7 @@ export interface StagedBackup extends UnpackedBackup {
   abandon(): Promise<void>;
 }
 
-const succeeds = (work: Promise<unknown>) =>
-  work.then(
-    () => true,
-    () => false,
-  );
-
 const storedRoot = () => keyValue.read(ROOT_KEY).catch(() => undefined);
-
-/** A commit that reported failure may still have landed. Committing the old journal again undoes it. */
-async function isOldJournalInPlace(rootBefore: string | null | undefined): Promise<boolean> {
-  const isUntouched = rootBefore !== undefined && rootBefore === (await storedRoot());
-  return isUntouched || succeeds(commitEdit(() => ({})));
-}
 
 export async function stageBackup(
   source: ByteSource,
@@ -74,8 +62,9 @@ export async function stageBackup(
     try {
       await replaceJournal(journal);
     } catch (error) {
-      // In doubt the photos of both journals stay, and the next start sweeps away the loser's.
-      if (await isOldJournalInPlace(rootBefore)) await removePhotos();
+      // A commit that reports failure may still have landed. Unless the root shows that it did not,
+      // the photos of both journals stay, and the next start sweeps away those that it does not name.
+      if (rootBefore !== undefined && rootBefore === (await storedRoot())) await removePhotos();
       throw error;
     }
   }

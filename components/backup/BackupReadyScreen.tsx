@@ -65,7 +65,11 @@ export default function BackupReadyScreen({ backup, onClose }: BackupReadyScreen
         )
       }
     >
-      <BackupOutcome heading={t('backup.ready.title')} hint={t('backup.ready.hint')}>
+      <BackupOutcome
+        icon="check-circle"
+        heading={t('backup.ready.title')}
+        hint={t('backup.ready.hint')}
+      >
         <MissingPhotosBanner count={backup.missingPhotos} />
         <Card style={styles.file}>
           <BackupFileName name={backup.name} />

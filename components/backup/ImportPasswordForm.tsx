@@ -38,6 +38,7 @@ export default function ImportPasswordForm({
       footer={
         <>
           <Button
+            grow
             look="outlined"
             tone="text"
             label={t('backup.import.choose')}

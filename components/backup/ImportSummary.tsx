@@ -58,6 +58,7 @@ export default function ImportSummary({
       }
     >
       <BackupOutcome
+        icon="unlock-alt"
         heading={t('backup.summary.title')}
         hint={t('backup.summary.madeOn', {
           day: dateWords.day(localDayAt(madeAt)),

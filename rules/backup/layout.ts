@@ -6,7 +6,7 @@ export const MEBIBYTE = 1024 * 1024;
 
 export const HEADER_BYTES = 44;
 export const PIECE_BYTES = 262_144;
-export const TAG_BYTES = 16;
+const TAG_BYTES = 16;
 export const SEGMENT_BYTES = PIECE_BYTES + TAG_BYTES;
 export const LENGTH_BYTES = 4;
 

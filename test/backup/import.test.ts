@@ -208,16 +208,16 @@ describe.each(FAULT_KINDS)('with each write in turn %s', (kind) => {
   });
 });
 
-test('a swap that lands, reports failure and cannot be undone keeps the new journal’s photos', async () => {
+test('a swap that lands as the storage stops answering keeps the new journal’s photos', async () => {
   const contents = someContents();
-  const write = jest.spyOn(keyValue, 'write').mockRejectedValue(new Error('I/O error'));
-  write.mockImplementationOnce(async (key, value) => {
+  jest.spyOn(keyValue, 'write').mockImplementationOnce(async (key, value) => {
     storedValues.set(key, value);
+    jest.spyOn(keyValue, 'read').mockRejectedValue(new Error('I/O error'));
     throw new Error('I/O error');
   });
 
   await expect(imported(fileHolding(contents))).rejects.toThrow('I/O error');
-  write.mockRestore();
+  jest.restoreAllMocks();
   await restart();
 
   expect(journalNow()).toEqual(onceRestored(contents));
