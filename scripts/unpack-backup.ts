@@ -1,5 +1,5 @@
 import { existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
-import { open, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
@@ -11,6 +11,8 @@ import { isPassword, withAsciiDigits } from '@/rules/backup/password';
 import { readBackup, readBackupHeader } from '@/services/backup/backupReader';
 import refusalText from '@/services/backup/refusalText';
 import type { ByteSource } from '@/types/backup';
+
+import sourceOfPath from './lib/sourceOfPath';
 
 /** What is unpacked is no longer encrypted, so only its owner may read it. */
 const PRIVATE_FOLDER = { mode: 0o700 };
@@ -80,20 +82,9 @@ async function unpackBackup(args: string[]): Promise<string> {
   if (existsSync(folder) && readdirSync(folder).length > 0) {
     throw new Error(`${folder} is not empty. Name a new or an empty folder.`);
   }
-  const file = await open(filePath);
-  try {
-    const source: ByteSource = {
-      size: (await file.stat()).size,
-      read: async (position, length) => {
-        const { buffer, bytesRead } = await file.read(new Uint8Array(length), 0, length, position);
-        return buffer.subarray(0, bytesRead);
-      },
-    };
-    await readBackupHeader(source);
-    return await unpackInto(folder, source, await askPassword());
-  } finally {
-    await file.close();
-  }
+  const source = sourceOfPath(filePath);
+  await readBackupHeader(source);
+  return unpackInto(folder, source, await askPassword());
 }
 
 unpackBackup(process.argv.slice(2)).then(console.log, async (error: Error) => {

@@ -68,3 +68,7 @@ export function onceRestored(contents) {
     settings: { ...settings, lastBackupAt: exportedAt },
   };
 }
+
+/** Digits as a Japanese keyboard gives them. */
+export const fullWidth = (digits) =>
+  digits.replace(/\d/g, (digit) => '０１２３４５６７８９'[digit]);
