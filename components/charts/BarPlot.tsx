@@ -8,7 +8,7 @@ import { axisTicksUpTo } from '@/rules/charts';
 import { space } from '@/theme/measures';
 
 import { type Bar, PLOT_HEIGHT } from './barGeometry';
-import MonthBar from './MonthBar';
+import StackedBar from './StackedBar';
 import ValueAxis from './ValueAxis';
 
 interface BarPlotProps {
@@ -47,7 +47,7 @@ export default function BarPlot({ bars, emptyText, month, onChooseMonth }: BarPl
           </View>
         )}
         {bars.map((bar, index) => (
-          <MonthBar
+          <StackedBar
             key={index}
             bar={bar}
             axisTop={axisTop}

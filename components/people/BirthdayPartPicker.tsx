@@ -24,7 +24,9 @@ export default function BirthdayPartPicker({ part, ...picker }: BirthdayPartPick
       ? numbersFrom(yearOf(FIRST_DAY), yearOf(today)).reverse()
       : numbersFrom(1, part === 'birthMonth' ? 12 : 31);
   const wordFor = (number: number) =>
-    part === 'birthMonth' ? dates.month(number) : t(`people.birthday.option.${part}`, { number });
+    part === 'birthMonth'
+      ? t('people.birthday.option.birthMonth', { number, name: dates.month(number) })
+      : t(`people.birthday.option.${part}`, { number });
 
   return (
     <OptionPicker

@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.between },
   words: { flex: 1, gap: 6 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: space.gap },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -31,7 +31,6 @@ export default function PersonForm({ labels, person }: PersonFormProps) {
     <FormProvider {...form}>
       <FormFrame
         title={t(person ? 'people.editTitle' : 'people.newTitle')}
-        onBack={goBack}
         attempt={submitCount}
         footer={
           <>

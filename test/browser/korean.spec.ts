@@ -119,7 +119,7 @@ test.describe('acceptance check 11: in Korean, no English is left', () => {
     await page.getByRole('button', { name: t('editor.batch.saved', { summary: '' }) }).click();
     await walk(page, 'button common.close');
     await field(page, t('editor.person.label')).fill('김');
-    await walk(page, 'button common.back', 'button common.discard');
+    await walk(page, 'button common.close', 'button common.discard');
   });
 
   test('in a person, their editor or the list', async ({ page }) => {

@@ -34,7 +34,7 @@ export default function PersonRoute() {
             icon="trash-o"
             tone="danger"
             label={t('common.delete')}
-            onPress={() => askAndRemove(person)}
+            onPress={() => void askAndRemove(person)}
           />
         </>
       }

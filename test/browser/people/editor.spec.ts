@@ -120,7 +120,7 @@ test('leaving asks first, and makes neither the person nor their labels', async 
   await press(page, 'Cancel');
   await press(page, 'Keep editing');
   await expect(field(page, 'Name')).toHaveValue('Sato Mei');
-  await press(page, 'Back');
+  await press(page, 'Cancel');
   await press(page, 'Discard');
 
   await expect(heading(page, 'Add someone who matters.')).toBeVisible();

@@ -12,7 +12,7 @@ import { AXIS_TEXT, type Bar, PLOT_HEIGHT, segmentsOf } from './barGeometry';
 
 const ARROW_SIZE = 8;
 
-interface MonthBarProps {
+interface StackedBarProps {
   bar: Bar;
   axisTop: number;
   mark: string | undefined;
@@ -24,7 +24,7 @@ interface MonthBarProps {
  * A picture that a screen reader describes. It is too narrow to be a button, so a tap on it is
  * only a shortcut for the buttons in the legend.
  */
-export default function MonthBar({ bar, axisTop, mark, isChosen, onPress }: MonthBarProps) {
+export default function StackedBar({ bar, axisTop, mark, isChosen, onPress }: StackedBarProps) {
   const palette = usePalette();
   const segments = segmentsOf(bar, axisTop);
   return (
