@@ -10,7 +10,7 @@ export interface ReminderNotice {
   channelName: string;
 }
 
-export interface ReminderScheduler {
+interface ReminderScheduler {
   /** Takes the place of a pending notification with the same id. */
   schedule(item: ReminderNotice, fireAt: Date): Promise<'scheduled' | 'off'>;
   /** An id that is not pending is no error. */

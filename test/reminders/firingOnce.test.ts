@@ -115,16 +115,19 @@ it('reminds a plan exactly once, through any edits, times, journeys and restarts
     restart: () => startApp(),
   };
   const anyStep = fc.tuple(fc.constantFrom('wait', ...Object.keys(steps)), fc.nat(23));
-  await fc.assert(
-    fc.asyncProperty(fc.array(anyStep, { minLength: 8, maxLength: 20 }), async (story) => {
-      storedValues.clear();
-      fakeReminders.reset();
-      moveToTimeZone('Asia/Tokyo');
-      waitUntil('2026-06-10T12:00');
-      await startApp({ gifts: [farPlan] });
-      for (const [step, number] of story) await afterEdit(steps[step](number));
-      waitUntil('2026-08-01T12:00');
-      expect(firedTimes()).toHaveLength(1);
-    }),
-  );
+  const live = async (story) => {
+    storedValues.clear();
+    fakeReminders.reset();
+    moveToTimeZone('Asia/Tokyo');
+    waitUntil('2026-06-10T12:00');
+    await startApp({ gifts: [farPlan] });
+    for (const [step, number] of story) await afterEdit(steps[step](number));
+    waitUntil('2026-08-01T12:00');
+    expect(firedTimes()).toHaveLength(1);
+  };
+  let lastStory;
+  const anyStory = fc.array(anyStep, { minLength: 8, maxLength: 20 });
+  await fc.assert(fc.asyncProperty(anyStory, (story) => (lastStory = live(story))));
+  // Fuzzing stops at its time limit, in the middle of a story.
+  await lastStory;
 });
