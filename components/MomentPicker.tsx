@@ -18,7 +18,14 @@ import Sheet from './Sheet';
 const NOON = '12:00';
 const MIDWINTER = '2001-01-15';
 
-export default function MomentPicker({ label, mode, value, onChange, invalid }: MomentPickerProps) {
+export default function MomentPicker({
+  label,
+  mode,
+  value,
+  onChange,
+  invalid,
+  text,
+}: MomentPickerProps) {
   const { t } = useTranslation();
   const dates = useDateWords();
   const language = useLanguage();
@@ -43,7 +50,7 @@ export default function MomentPicker({ label, mode, value, onChange, invalid }: 
       <PickerButton
         label={label}
         icon={isDate ? 'calendar' : 'clock-o'}
-        text={isDate ? dates.day(value) : dates.time(value)}
+        text={text ?? (isDate ? dates.day(value) : dates.time(value))}
         invalid={invalid}
         onPress={() =>
           Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(true)

@@ -5,4 +5,6 @@ export interface MomentPickerProps {
   value: string;
   onChange: (value: string) => void;
   invalid?: boolean;
+  /** On phones, shown in place of a value that is only where the picker starts. */
+  text?: string;
 }

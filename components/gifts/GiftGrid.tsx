@@ -40,6 +40,8 @@ export default function GiftGrid({ gifts, journal, view, header }: GiftGridProps
       ref={list}
       data={gridRowsOf(gifts)}
       getItemType={kindOf}
+      // Each row drawn ahead is drawn again for every keystroke of a search.
+      drawDistance={size}
       CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       // A browser takes any scroll for a drag, and would drop the search field's focus.
