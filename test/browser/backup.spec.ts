@@ -2,7 +2,7 @@ import { DRAWINGS } from '@/dev/sample/drawingNames';
 import { drawingBytes } from '@/dev/sample/photoFiles';
 import { VALUES } from '@/dev/seedBrowser';
 import { TEST_PASSWORD, WRONG_PASSWORD } from '@/dev/testPasswords';
-import { fileHolding, onceRestored, photoFilesIn, someContents } from '@/test/backup/contents';
+import { fileHolding, onceRestored, photoFilesIn } from '@/test/backup/contents';
 import { unseal } from '@/test/backup/referenceFormat';
 import { expect, seedJournal, storedJournal, storedValues, test } from '@/test/support/browser';
 import { aGift, aJournal, anId, aPerson, aPhoto } from '@/test/support/records';
