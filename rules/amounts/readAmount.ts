@@ -6,7 +6,7 @@ import { maskCurrencyMarks } from './currencyMarks';
 import type { Interpretation } from './readFigure';
 import { readNumeral, withArabicDigits, withEverydayNumerals } from './readNumeral';
 
-export type AmountProblem =
+type AmountProblem =
   | 'tooLarge'
   | 'negative'
   | 'noDecimals'
