@@ -71,4 +71,5 @@ module.exports = {
   projects: [nodeProject, phoneProject('ios'), phoneProject('android'), releaseProject],
   // The first test to render a screen also waits for React Native to be compiled.
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
 };

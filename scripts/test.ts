@@ -47,7 +47,7 @@ const STEPS = {
   Formatting: check('prettier', '--check .'),
   Types: check('tsx', 'scripts/typecheck.ts'),
   'Unused code': check('knip', '--no-progress'),
-  'Unit tests': jestTests('unit.json', '--ignoreProjects release --workerIdleMemoryLimit 2GB'),
+  'Unit tests': jestTests('unit.json', '--ignoreProjects release'),
   'Phone exports and release tests': jestTests('release.json', '--selectProjects release -i'),
   'Web build': check('tsx', 'scripts/build.ts'),
   'Browser tests': browserTests,
