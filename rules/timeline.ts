@@ -1,5 +1,6 @@
 import type { Gift } from '@/types/gift';
 import { type Day, dayOf, yearOf } from '@/utils/days';
+import groupedBy from '@/utils/groupedBy';
 import memoizeWeakly from '@/utils/memoizeWeakly';
 import partitionPoint from '@/utils/partitionPoint';
 
@@ -12,7 +13,14 @@ function newestFirst(a: Gift, b: Gift): number {
   return a.id === b.id ? 0 : a.id > b.id ? -1 : 1;
 }
 
-export const timelineOf = (gifts: readonly Gift[]) => gifts.slice().sort(newestFirst);
+/** Sorting the days, and then each day's gifts, takes a third of the comparisons of one sort. */
+export function timelineOf(gifts: readonly Gift[]): Gift[] {
+  const days = groupedBy(gifts, (gift) => gift.date);
+  return [...days.keys()]
+    .sort()
+    .reverse()
+    .flatMap((day) => days.get(day)?.sort(newestFirst) ?? []);
+}
 
 export function timelineAfter(
   timeline: readonly Gift[],
@@ -25,10 +33,16 @@ export function timelineAfter(
   if (moved > MOST_MOVED_ONE_BY_ONE) {
     return timelineOf(timeline.filter((gift) => !gone.has(gift)).concat(entering));
   }
-  const next = timeline.slice();
+  // On Hermes `concat` copies an array in one step, while `slice` and `splice` visit each item.
+  const next = timeline.concat();
   const placeOf = (gift: Gift) => partitionPoint(next, (other) => newestFirst(other, gift) < 0);
+  for (const gift of entering) {
+    const place = placeOf(gift);
+    const holder = next[place];
+    if (holder && gone.delete(holder)) next[place] = gift;
+    else next.splice(place, 0, gift);
+  }
   for (const gift of gone) next.splice(placeOf(gift), 1);
-  for (const gift of entering) next.splice(placeOf(gift), 0, gift);
   return next;
 }
 
@@ -55,14 +69,6 @@ export function yearsWithGifts(timeline: readonly Gift[]): number[] {
 
 /** Each person's gifts, newest first. */
 export const giftsByPerson = memoizeWeakly(
-  (timeline: readonly Gift[]): ReadonlyMap<string, readonly Gift[]> => {
-    const histories = new Map<string, Gift[]>();
-    for (const gift of timeline) {
-      if (gift.personId === undefined) continue;
-      const history = histories.get(gift.personId);
-      if (history) history.push(gift);
-      else histories.set(gift.personId, [gift]);
-    }
-    return histories;
-  },
+  (timeline: readonly Gift[]): ReadonlyMap<string | undefined, readonly Gift[]> =>
+    groupedBy(timeline, (gift) => gift.personId),
 );
