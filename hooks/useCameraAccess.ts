@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { type CameraAccess, isCameraAllowed, requestCameraAccess } from '@/services/device/camera';
+import camera from '@/services/device/camera';
+import type { CameraAccess, CameraFailure } from '@/services/device/camera.types';
 
 import useOnForeground from './useOnForeground';
 
@@ -9,16 +10,16 @@ export default function useCameraAccess() {
   const [access, setAccess] = useState<CameraAccess>();
 
   useEffect(() => {
-    if (!access) void requestCameraAccess().then(setAccess);
+    if (!access) void camera.requestAccess().then(setAccess);
   }, [access]);
   // Only looks, since asking brings the app to the foreground again on Android.
   useOnForeground(async () => {
-    if (access === 'denied' && (await isCameraAllowed())) setAccess('granted');
+    if (access === 'denied' && (await camera.isAllowed())) setAccess('granted');
   });
 
   return {
     access,
     askAgain: () => setAccess(undefined),
-    reportFailure: () => setAccess('unavailable'),
+    reportFailure: (failure: CameraFailure) => setAccess(failure),
   };
 }

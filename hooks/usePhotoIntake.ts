@@ -17,7 +17,10 @@ function actionsFollowing(first: PhotoEditor) {
 
 export default function usePhotoIntake({ resumesDraft, ...editor }: PhotoIntakeOptions) {
   const [{ actions, follow }] = useState(() => actionsFollowing(editor));
-  const isBusy = useStore(actions.store, ({ queue }) => queue.length > 0);
+  const isBusy = useStore(
+    actions.store,
+    ({ isExpecting, queue }) => isExpecting || queue.length > 0,
+  );
 
   useLayoutEffect(() => follow(editor));
   useEffect(() => actions.open(), [actions]);

@@ -4,11 +4,12 @@ import { useStore } from 'zustand';
 import { LARGEST_PICTURE_MB } from '@/rules/photos';
 import type { PhotoActions } from '@/stores/photoActions';
 
-/** One message for each reason, naming the pictures that were refused for it. */
+/** Why pictures did not come in: one message for each reason, naming those it kept out. */
 export default function useRefusalMessages(intake: PhotoActions): string[] {
   const { t } = useTranslation();
   const refusals = useStore(intake.store, (state) => state.refusals);
-  return [...new Set(refusals.map(({ reason }) => reason))].map((reason) => {
+  const libraryProblem = useStore(intake.store, (state) => state.libraryProblem);
+  const messages = [...new Set(refusals.map(({ reason }) => reason))].map((reason) => {
     const refused = refusals.filter((refusal) => refusal.reason === reason);
     const named = refused.flatMap(({ name }) => (name ? t('photos.refused.name', { name }) : []));
     const unnamed = refused.length - named.length;
@@ -18,4 +19,5 @@ export default function useRefusalMessages(intake: PhotoActions): string[] {
       limit: LARGEST_PICTURE_MB,
     });
   });
+  return libraryProblem ? [...messages, t(`photos.library.${libraryProblem}`)] : messages;
 }

@@ -25,11 +25,13 @@ export interface Refusal {
 }
 
 interface IntakeState {
+  /** Pictures are on their way, and how many is not known yet. */
+  isExpecting: boolean;
   /** The first is being worked on. Those that don't fit wait too, in case one is refused. */
   queue: readonly IncomingPicture[];
   refusals: readonly Refusal[];
   leftOut: number;
-  libraryProblem: 'denied' | 'failed' | undefined;
+  libraryProblem: 'denied' | 'noSpace' | 'failed' | undefined;
   /** By photo id. */
   daysTaken: Readonly<Record<string, Day | undefined>>;
 }
@@ -51,9 +53,15 @@ async function convert({ uri, name, bytes, readExifTime }: IncomingPicture) {
 
 /** Turns one editor's incoming pictures into photos, in order, while the user goes on typing. */
 export function createPhotoIntake(form: PhotoForm) {
-  const store = createStore<IntakeState>(() => ({ queue: [], daysTaken: NO_DAYS, ...NO_MESSAGES }));
+  const store = createStore<IntakeState>(() => ({
+    isExpecting: false,
+    queue: [],
+    daysTaken: NO_DAYS,
+    ...NO_MESSAGES,
+  }));
   const { getState, setState } = store;
   let working: Promise<void> | undefined;
+  let expected: Promise<void> | undefined;
   let refusedSoFar = 0;
   let isOpen = true;
 
@@ -99,10 +107,20 @@ export function createPhotoIntake(form: PhotoForm) {
       setState(({ queue }) => ({ queue: [...queue, ...pictures] }));
       if (!working) work();
     },
+    /** Stays busy until a delivery has added its pictures. It resolves false if it failed. */
+    expect(delivery: Promise<boolean>): Promise<void> {
+      setState({ isExpecting: true });
+      expected = delivery.then((isDelivered) => {
+        if (!isDelivered) refusedSoFar++;
+        expected = undefined;
+        setState({ isExpecting: false });
+      });
+      return expected;
+    },
     /** Resolves false if a picture was refused meanwhile, or the editor has gone. */
     async whenIdle(): Promise<boolean> {
       const refusedBefore = refusedSoFar;
-      while (working) await working;
+      while (expected ?? working) await (expected ?? working);
       return isOpen && refusedSoFar === refusedBefore;
     },
     clearMessages: () => setState(NO_MESSAGES),

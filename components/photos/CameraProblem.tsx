@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Button from '@/components/Button';
 import Icon from '@/components/Icon';
 import useAnnouncement from '@/hooks/useAnnouncement';
+import type { CameraFailure } from '@/services/device/camera.types';
 import { openSystemSettings } from '@/services/device/systemSettings';
 import { fixedColors } from '@/theme/colors';
 import { space } from '@/theme/measures';
@@ -11,7 +12,7 @@ import { space } from '@/theme/measures';
 import StageText from './StageText';
 
 interface CameraProblemProps {
-  problem: 'denied' | 'unavailable';
+  problem: CameraFailure;
   onTryAgain: () => void;
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import Banner from '@/components/Banner';
+import Button from '@/components/Button';
 import Chip from '@/components/Chip';
 import ChipRow from '@/components/ChipRow';
 import { useToast } from '@/contexts/ToastContext';
@@ -24,7 +25,7 @@ interface IntakeNotesProps {
   onUseDay: (day: Day) => void;
 }
 
-/** What came of a choice: a library that did not open, photos left out, and the days they offer. */
+/** What follows a choice: the way to system settings, photos left out, and the days on offer. */
 export default function IntakeNotes({
   photos,
   intake,
@@ -41,13 +42,8 @@ export default function IntakeNotes({
 
   const days = [...new Set(photos.flatMap(({ id }) => daysTaken[id] ?? []))];
   const otherDays = days.filter((day) => day !== date);
-  const leftOutNote =
-    leftOut > 0 ? t('photos.leftOut', { count: leftOut, limit: MAX_PHOTOS }) : undefined;
-  const note = problem ? t(`photos.library.${problem}`) : leftOutNote;
-  const actions =
-    problem === 'denied' && openSystemSettings
-      ? [{ label: t('photos.openSettings'), onPress: openSystemSettings }]
-      : [];
+  const note = leftOut > 0 ? t('photos.leftOut', { count: leftOut, limit: MAX_PHOTOS }) : undefined;
+  const openSettings = problem === 'denied' ? openSystemSettings : undefined;
   useAnnouncement(note);
 
   const takeDay = (day: Day) => {
@@ -57,10 +53,13 @@ export default function IntakeNotes({
     showToast({ message: t('photos.dayUsed', { day: dateWords.day(day) }) });
   };
 
-  if (!note && otherDays.length === 0) return null;
+  if (!openSettings && !note && otherDays.length === 0) return null;
   return (
     <View style={styles.notes}>
-      {note ? <Banner icon="info-circle" tone="warning" message={note} actions={actions} /> : null}
+      {openSettings && (
+        <Button look="outlined" label={t('photos.openSettings')} onPress={openSettings} />
+      )}
+      {note ? <Banner icon="info-circle" tone="warning" message={note} /> : null}
       {otherDays.length > 0 && (
         <ChipRow label={t('photos.daysTaken')} scrolls>
           {otherDays.map((day) => (

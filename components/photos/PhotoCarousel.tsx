@@ -1,6 +1,6 @@
-import { type ComponentRef, useRef, useState } from 'react';
+import { type ComponentRef, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type HostInstance, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Touchable from '@/components/Touchable';
 import useMouseOver from '@/hooks/useMouseOver';
@@ -21,12 +21,20 @@ export default function PhotoCarousel({ photos }: PhotoCarouselProps) {
   const { t } = useTranslation();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const pages = useRef<ComponentRef<typeof ScrollView>>(null);
+  const shownPage = useRef<HostInstance>(null);
   const [scrolledTo, setScrolledTo] = useState(0);
   const [viewedFrom, setViewedFrom] = useState<number>();
   const [isMouseOver, mouseHandlers] = useMouseOver();
   const total = photos.length;
   const page = Math.max(0, Math.min(scrolledTo, total - 1));
   const turnTo = (index: number) => pages.current?.scrollTo({ x: index * width, animated: false });
+
+  // A browser hands the focus back to the photo that opened the viewer, and scrolls back to it.
+  const stayOnPage = useEffectEvent(() => {
+    shownPage.current?.focus();
+    turnTo(page);
+  });
+  useEffect(() => (viewedFrom === undefined ? undefined : () => stayOnPage()), [viewedFrom]);
 
   if (total === 0) return null;
   return (
@@ -44,6 +52,7 @@ export default function PhotoCarousel({ photos }: PhotoCarouselProps) {
         {photos.map((photo, index) => (
           <Touchable
             key={photo.id}
+            {...(index === page && { ref: shownPage })}
             role="button"
             aria-label={t('photos.position', { number: index + 1, total })}
             accessibilityHint={t('photos.view')}

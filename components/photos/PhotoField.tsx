@@ -4,12 +4,12 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import FormField from '@/components/FormField';
+import useRefusalMessages from '@/hooks/useRefusalMessages';
 import type { PhotoActions } from '@/stores/photoActions';
 import { space } from '@/theme/measures';
 import { MAX_PHOTOS } from '@/types/gift';
 import type { StoredPicture } from '@/types/photo';
 import type { Day } from '@/utils/days';
-import useRefusalMessages from '@/hooks/useRefusalMessages';
 
 import CameraModal from './CameraModal';
 import IntakeNotes from './IntakeNotes';
@@ -31,6 +31,7 @@ export default function PhotoField({ photos, intake, date, onUseDay }: PhotoFiel
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const queue = useStore(intake.store, (state) => state.queue);
+  const isExpecting = useStore(intake.store, (state) => state.isExpecting);
   const refusals = useRefusalMessages(intake);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
@@ -94,7 +95,8 @@ export default function PhotoField({ photos, intake, date, onUseDay }: PhotoFiel
           <PhotoSourceButton
             icon="picture-o"
             label={t('photos.choose')}
-            onPress={intake.choose}
+            busy={isExpecting}
+            onPress={() => void intake.choose()}
             {...source}
           />
         </View>

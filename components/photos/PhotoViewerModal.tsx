@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   fitContainer,
@@ -41,6 +42,7 @@ export default function PhotoViewerModal({
   const screen = useWindowDimensions();
   const gallery = useRef<GalleryRefType>(null);
   const isSharing = useRef(false);
+  const pulled = useSharedValue(0);
   const [page, setPage] = useState(firstPage);
   const [unsharedPage, setUnsharedPage] = useState<number>();
   const { uri } = usePictureLink(photos[page]?.filePath ?? '');
@@ -56,7 +58,9 @@ export default function PhotoViewerModal({
   };
   const closeOnPull = ({ translateY, released }: VerticalPullOptions) => {
     'worklet';
-    if (released && Math.abs(translateY) > PULL_TO_CLOSE) scheduleOnRN(onClose);
+    // By the time a release is reported, the photo has begun to spring back.
+    if (released && pulled.get() > PULL_TO_CLOSE) scheduleOnRN(onClose);
+    pulled.set(released ? 0 : Math.abs(translateY));
   };
 
   return (

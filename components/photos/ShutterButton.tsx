@@ -7,20 +7,22 @@ import { radius, space } from '@/theme/measures';
 
 interface ShutterButtonProps {
   disabled: boolean;
+  busy: boolean;
   onPress: () => void;
 }
 
-export default function ShutterButton({ disabled, onPress }: ShutterButtonProps) {
+export default function ShutterButton({ disabled, busy, onPress }: ShutterButtonProps) {
   const { t } = useTranslation();
   return (
     <Touchable
       role="button"
       aria-label={t('photos.camera.shutter')}
+      aria-busy={busy}
       disabled={disabled}
       onPress={onPress}
       style={styles.ring}
     >
-      <View style={styles.disc} />
+      <View style={[styles.disc, busy && styles.busy]} />
     </Touchable>
   );
 }
@@ -35,4 +37,5 @@ const styles = StyleSheet.create({
     borderColor: fixedColors.onStage,
   },
   disc: { flex: 1, borderRadius: radius.round, backgroundColor: fixedColors.onStage },
+  busy: { margin: space.gap },
 });

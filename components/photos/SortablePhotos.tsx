@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import useMouseOver from '@/hooks/useMouseOver';
@@ -14,6 +14,14 @@ import PhotoTile from './PhotoTile';
 const BY_FINGER = { dragActivationDelay: 250, dragActivationFailOffset: 8 };
 const BY_MOUSE = { dragActivationDelay: 0, dragActivationFailOffset: COLUMN_WIDTH };
 
+const GRID_ID = 'sortable-photos';
+
+/**
+ * Sortables asks for this itself, but Gesture Handler forgets it at the next render, and a finger
+ * that lands on a photo could then not scroll the form in a browser.
+ */
+const LET_FINGERS_SCROLL = `#${GRID_ID} * { touch-action: pan-y !important }`;
+
 interface SortablePhotosProps {
   photos: readonly StoredPicture[];
   columns: number;
@@ -27,7 +35,8 @@ export default function SortablePhotos({ photos, columns, intake }: SortablePhot
   const isReordering = useRef(false);
 
   return (
-    <View {...mouseHandlers}>
+    <View id={GRID_ID} {...mouseHandlers}>
+      {Platform.OS === 'web' && <style>{LET_FINGERS_SCROLL}</style>}
       <Sortable.Grid
         {...(isMouseOver ? BY_MOUSE : BY_FINGER)}
         data={[...photos]}

@@ -35,7 +35,13 @@ export default function StageModal({
       <StatusBar style="light" />
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <View onAccessibilityEscape={onClose} onKeyDown={onKeyDown} style={styles.stage}>
+        <View
+          // A click then leaves the focus in here, where keys are heard.
+          tabIndex={-1}
+          onAccessibilityEscape={onClose}
+          onKeyDown={onKeyDown}
+          style={styles.stage}
+        >
           {scene}
           <View style={[styles.controls, insets]}>{children}</View>
         </View>
@@ -45,6 +51,6 @@ export default function StageModal({
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, backgroundColor: fixedColors.stage },
+  stage: { flex: 1, outlineStyle: 'solid', outlineWidth: 0, backgroundColor: fixedColors.stage },
   controls: { position: 'absolute', justifyContent: 'space-between', pointerEvents: 'box-none' },
 });

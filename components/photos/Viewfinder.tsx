@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/Button';
 import useRefusalMessages from '@/hooks/useRefusalMessages';
-import { CameraView, takeShot } from '@/services/device/camera';
+import type useShutter from '@/hooks/useShutter';
+import camera from '@/services/device/camera';
+import type { CameraFailure, Shutter } from '@/services/device/camera.types';
 import type { PhotoActions } from '@/stores/photoActions';
 import { COLUMN_WIDTH, space } from '@/theme/measures';
 import { MAX_PHOTOS } from '@/types/gift';
@@ -23,46 +25,40 @@ export interface ViewfinderProps {
   /** How many more photos the gift can take. */
   room: number;
   intake: PhotoActions;
-  onFailure: () => void;
+  shutter: ReturnType<typeof useShutter>;
+  onFailure: (failure: CameraFailure) => void;
   onClose: () => void;
 }
 
-export default function Viewfinder({ photos, room, intake, onFailure, onClose }: ViewfinderProps) {
+export default function Viewfinder({
+  photos,
+  room,
+  intake,
+  shutter,
+  onFailure,
+  onClose,
+}: ViewfinderProps) {
   const { t } = useTranslation();
-  const camera = useRef<CameraView>(null);
-  const exposure = useRef<Promise<void>>(undefined);
+  const preview = useRef<Shutter>(null);
   const [isReady, setIsReady] = useState(false);
-  const [hasMisfired, setHasMisfired] = useState(false);
   const [isFacingUser, setIsFacingUser] = useState(false);
   const [flash, setFlash] = useState<keyof typeof NEXT_FLASH>('off');
   const [refusal] = useRefusalMessages(intake);
-  const problem = hasMisfired ? t('photos.camera.misfired') : refusal;
+  const problem = shutter.state === 'misfired' ? t('photos.camera.misfired') : refusal;
   const flashMode = t(`photos.camera.flashModes.${flash}`);
-
-  const shoot = () => {
-    if (!camera.current || exposure.current) return;
-    setHasMisfired(false);
-    exposure.current = takeShot(camera.current)
-      .then((uri) => intake.add([{ uri }]))
-      .catch(() => setHasMisfired(true))
-      .finally(() => (exposure.current = undefined));
-  };
-  // Closing the camera would abandon a shot that it is still taking.
-  const finish = async () => {
-    await exposure.current;
-    onClose();
-  };
 
   return (
     <View style={styles.column}>
       <StageBar
         start={
-          <StageButton
-            icon="bolt"
-            label={t('photos.camera.flash', { mode: flashMode })}
-            caption={flashMode}
-            onPress={() => setFlash(NEXT_FLASH[flash])}
-          />
+          camera.hasFlash && (
+            <StageButton
+              icon="bolt"
+              label={t('photos.camera.flash', { mode: flashMode })}
+              caption={flashMode}
+              onPress={() => setFlash(NEXT_FLASH[flash])}
+            />
+          )
         }
         end={
           <StageButton
@@ -74,14 +70,12 @@ export default function Viewfinder({ photos, room, intake, onFailure, onClose }:
       />
       <View style={styles.middle}>
         <View aria-hidden style={styles.preview}>
-          <CameraView
-            ref={camera}
+          <camera.Preview
+            ref={preview}
             facing={isFacingUser ? 'front' : 'back'}
             flash={flash}
-            responsiveOrientationWhenOrientationLocked
-            onCameraReady={() => setIsReady(true)}
-            onMountError={onFailure}
-            style={StyleSheet.absoluteFill}
+            onReady={() => setIsReady(true)}
+            onFailure={onFailure}
           />
         </View>
         <View style={styles.problem}>
@@ -99,9 +93,13 @@ export default function Viewfinder({ photos, room, intake, onFailure, onClose }:
       <View style={styles.foot}>
         <StageBar
           start={<LastShot photos={photos} intake={intake} />}
-          end={<Button label={t('photos.camera.done')} onPress={finish} />}
+          end={<Button label={t('photos.camera.done')} onPress={onClose} />}
         >
-          <ShutterButton disabled={!isReady || room === 0} onPress={shoot} />
+          <ShutterButton
+            disabled={!isReady || room === 0}
+            busy={shutter.state === 'shooting'}
+            onPress={() => shutter.shoot(preview.current)}
+          />
         </StageBar>
       </View>
     </View>

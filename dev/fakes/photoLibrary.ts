@@ -4,6 +4,7 @@ import type { IncomingPicture, PhotoLibrary } from '@/services/device/photoLibra
 export const nextChoice: IncomingPicture[] = [];
 
 export default {
+  handsOverLate: true,
   choose: async (_room, beforeLeavingApp) => {
     await beforeLeavingApp();
     return nextChoice.splice(0);

@@ -22,6 +22,7 @@ const picturesIn = (result: ImagePickerResult | null): IncomingPicture[] =>
   }));
 
 export default {
+  handsOverLate: true,
   choose: async (room, beforeLeavingApp) => {
     await beforeLeavingApp();
     const result = await launchImageLibraryAsync({

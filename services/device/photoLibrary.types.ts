@@ -8,6 +8,8 @@ export interface IncomingPicture {
 }
 
 export interface PhotoLibrary {
+  /** The picker closes first, and then copies the photos, which takes a while from a cloud. */
+  handsOverLate: boolean;
   /**
    * Resolves with nothing if the user cancels, and may resolve with more than `room`.
    * `beforeLeavingApp` is awaited where the system may end the app behind its picker.

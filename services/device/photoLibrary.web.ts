@@ -4,10 +4,12 @@ const pictureIn = (file: File): IncomingPicture => ({
   uri: URL.createObjectURL(file),
   name: file.name,
   bytes: file.size,
+  readExifTime: () => import('./exifTime.web').then(({ exifTimeOf }) => exifTimeOf(file)),
 });
 
 /** expo-image-picker would reject a whole choice for one file that is not a picture. */
 export default {
+  handsOverLate: false,
   choose: () =>
     new Promise((resolve) => {
       const input = document.createElement('input');
