@@ -19,7 +19,7 @@ export interface PhotoForm {
   setPhotos: (photos: StoredPicture[]) => void;
 }
 
-export interface Refusal {
+interface Refusal {
   reason: 'unreadable' | 'tooLarge' | 'noSpace';
   name?: string;
 }
