@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import ListCell from '@/components/ListCell';
 import { type AgendaLine, keyOfLine } from '@/rules/agenda/agendaLines';
 
 /** About a heading and one card. */
@@ -38,6 +39,7 @@ export default function AgendaScroller({ month, lines, renderLine, choice }: Age
       keyExtractor={keyOfLine}
       getItemType={(line) => line.type}
       renderItem={({ item }) => renderLine(item)}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={month}
       // A day's items push Upcoming down, and leave the month where it is.
       maintainVisibleContentPosition={{ disabled: true }}
