@@ -3,10 +3,14 @@ import sourceOfBlob from './sourceOfBlob';
 
 let downloadUrl: string | undefined;
 
-/** A blob that the browser had no room for fails only when it is read. */
+/** A blob that the browser had no room for fails only when it is read, and does not say why. */
 async function storedBlob(parts: BlobPart[]): Promise<Blob> {
   const blob = new Blob(parts, { type: 'application/octet-stream' });
-  await blob.slice(-1).arrayBuffer();
+  try {
+    await blob.slice(-1).arrayBuffer();
+  } catch (cause) {
+    throw new Error('The browser is out of space', { cause });
+  }
   return blob;
 }
 

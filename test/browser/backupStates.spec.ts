@@ -128,3 +128,16 @@ test('going back in the middle of an import removes the photos written so far', 
   await expect(shown(page, 'Cancelled. Your journal is unchanged.')).toBeVisible();
   expect(await photoPathsIn(page)).toEqual([]);
 });
+
+test('a browser with no room for the file says so, and offers no download', async ({ page }) => {
+  await page.goto('/backup/export');
+  await page.evaluate(() => {
+    Blob.prototype.arrayBuffer = () => Promise.reject(new DOMException('', 'NotReadableError'));
+  });
+
+  await startExport(page);
+
+  await expect(page.getByRole('dialog')).toContainText('Storage ran out');
+  await press(page, 'OK');
+  await expect(passwordField(page)).toHaveValue(TEST_PASSWORD);
+});
