@@ -1,5 +1,5 @@
 import { existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
@@ -15,8 +15,8 @@ import type { ByteSource } from '@/types/backup';
 import sourceOfPath from './lib/sourceOfPath';
 
 /** What is unpacked is no longer encrypted, so only its owner may read it. */
-const PRIVATE_FOLDER = { mode: 0o700 };
-const NEW_PRIVATE_FILE = { mode: 0o600, flag: 'wx' };
+const PRIVATE_FOLDER = 0o700;
+const PRIVATE_FILE = 0o600;
 
 /** On a terminal, readline takes over the echo, and with no output it has nowhere to send it. */
 async function askPassword(): Promise<string> {
@@ -37,26 +37,29 @@ async function unpackInto(folder: string, source: ByteSource, password: string):
   const interruption = new AbortController();
   for (const name of ['SIGINT', 'SIGTERM']) process.on(name, () => interruption.abort());
   const photoFolder = path.join(folder, 'photos');
-  const manifestPath = path.join(folder, 'manifest.json');
-  const made = [mkdirSync(folder, { ...PRIVATE_FOLDER, recursive: true })];
+  const made = [mkdirSync(folder, { mode: PRIVATE_FOLDER, recursive: true })];
+
+  async function writeNew(filePath: string, content: string | Buffer): Promise<void> {
+    const file = await open(filePath, 'wx', PRIVATE_FILE);
+    made.push(filePath);
+    await file.writeFile(content).finally(() => file.close());
+  }
+
   try {
     mkdirSync(photoFolder, PRIVATE_FOLDER);
     made.push(photoFolder);
-    await writeFile(manifestPath, '', NEW_PRIVATE_FILE);
-    made.push(manifestPath);
-    const { manifest, asWritten, missingPhotos } = await readBackup(
+    const { manifest, missingPhotos } = await readBackup(
       source,
       password,
-      // The reader has checked that the id is a UUID, so it cannot name another folder.
-      (id, base64) =>
-        writeFile(
-          path.join(photoFolder, `${id}.jpg`),
-          Buffer.from(base64, 'base64'),
-          NEW_PRIVATE_FILE,
-        ),
+      {
+        keepManifest: (asWritten) =>
+          writeNew(path.join(folder, 'manifest.json'), `${JSON.stringify(asWritten, null, 2)}\n`),
+        // The reader has checked that the id is a UUID, so it cannot name another folder.
+        keepPhoto: (id, base64) =>
+          writeNew(path.join(photoFolder, `${id}.jpg`), Buffer.from(base64, 'base64')),
+      },
       { signal: interruption.signal },
     );
-    await writeFile(manifestPath, `${JSON.stringify(asWritten, null, 2)}\n`);
     return [
       `Unpacked into ${folder}`,
       `People: ${manifest.people.length}`,

@@ -15,11 +15,10 @@ import backupKeyFrom from './backupKeyFrom';
 import checkManifest from './checkManifest';
 import segmentReader from './segmentReader';
 
-interface BackupContents {
-  manifest: Manifest;
-  /** The manifest as the file has it, with whatever this version does not read. */
-  asWritten: unknown;
-  missingPhotos: number;
+interface BackupKeeper {
+  /** Gets the manifest as the file has it, with whatever this version does not read. */
+  keepManifest?(asWritten: unknown): Promise<void>;
+  keepPhoto(photoId: string, base64: string): Promise<void>;
 }
 
 function orDamaged<Result>(decode: () => Result): Result {
@@ -29,6 +28,8 @@ function orDamaged<Result>(decode: () => Result): Result {
     throw new BackupRefusal('damaged');
   }
 }
+
+const parsedJson = (text: string) => orDamaged((): unknown => JSON.parse(text));
 
 /** Needs no password. */
 export async function readBackupHeader(source: ByteSource): Promise<Uint8Array> {
@@ -44,9 +45,9 @@ export async function readBackupHeader(source: ByteSource): Promise<Uint8Array> 
 export async function readBackup(
   source: ByteSource,
   password: string,
-  keepPhoto: (photoId: string, base64: string) => Promise<void>,
+  { keepManifest, keepPhoto }: BackupKeeper,
   watch: TaskWatch = {},
-): Promise<BackupContents> {
+): Promise<{ manifest: Manifest; missingPhotos: number }> {
   const header = await readBackupHeader(source);
   if (!isSoundHeader(header)) throw new BackupRefusal('damaged');
   const key = await untilAborted(backupKeyFrom(password, saltIn(header)), watch.signal);
@@ -60,10 +61,15 @@ export async function readBackup(
     return orDamaged(() => utf8.decode(bytes));
   }
 
-  const json = await nextEntry('manifest');
-  const asWritten = orDamaged((): unknown => JSON.parse(json));
-  const manifest = await checkManifest(asWritten);
+  // A function of its own, so that the unchecked copy is not held while the photos stream.
+  async function nextManifest(): Promise<Manifest> {
+    const asWritten = await nextEntry('manifest').then(parsedJson);
+    const checked = await checkManifest(asWritten);
+    await keepManifest?.(asWritten);
+    return checked;
+  }
 
+  const manifest = await nextManifest();
   let missingPhotos = 0;
   for (const { id } of manifest.photos) {
     const base64 = await nextEntry('photo');
@@ -73,5 +79,5 @@ export async function readBackup(
   }
   if (!plaintext.isAtEnd()) throw new BackupRefusal('damaged');
   watch.signal?.throwIfAborted();
-  return { manifest, asWritten, missingPhotos };
+  return { manifest, missingPhotos };
 }

@@ -49,7 +49,7 @@ export async function unpackBeside(
     return files.writeBase64(path, base64);
   };
   try {
-    const { manifest, missingPhotos } = await readBackup(source, password, keepPhoto, watch);
+    const { manifest, missingPhotos } = await readBackup(source, password, { keepPhoto }, watch);
     const journal = restoredJournal(manifest, pathsById);
     return { journal, exportedAt: manifest.exportedAt, missingPhotos };
   } catch (error) {
