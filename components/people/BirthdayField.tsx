@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import Chip from '@/components/Chip';
 import ChipRow from '@/components/ChipRow';
@@ -10,6 +10,7 @@ import { space } from '@/theme/measures';
 import { type Birthday, birthdaySchema } from '@/types/person';
 
 import BirthdayPartPicker from './BirthdayPartPicker';
+import BirthdayShortcut from './BirthdayShortcut';
 
 /** What was picked stays in the form when the precision changes, until the save trims it. */
 export default function BirthdayField() {
@@ -50,6 +51,9 @@ export default function BirthdayField() {
             </View>
           ))}
         </View>
+      )}
+      {Platform.OS !== 'web' && birthday.birthdayPrecision === 'full' && (
+        <BirthdayShortcut birthday={birthday} onChange={change} />
       )}
     </FormField>
   );

@@ -1,9 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import { startingSettings } from '@/rules/journal';
 import { openStorage } from '@/services/storage/journalStorage';
 import renderApp from '@/test/support/phone/renderApp';
 import { aGift, aJournal, aLabel, aPerson } from '@/test/support/records';
+
+// One test walks through six screens, each compiled on first use.
+jest.setTimeout(300_000);
 
 const find = (role, name) => screen.findByRole(role, { name });
 const press = async (role, name) => fireEvent.press(await find(role, name));
@@ -52,4 +56,20 @@ test('a person is saved, and People, a person, Charts, Settings and Labels all d
   await press('button', 'Labels');
   await press('button', 'Move Friend up');
   expect(await screen.findByText('Friend is now 1 of 2')).toBeOnTheScreen();
+});
+
+test('the phone’s calendar fills in a full birthday', async () => {
+  const picked = { timestamp: new Date(2020, 1, 29, 23, 55).getTime(), utcOffset: 0 };
+  await renderApp({ url: '/person/new', journal: aJournal() });
+  await press('radio', 'Full date');
+  if (Platform.OS === 'android') {
+    NativeModules.RNCDatePicker.open.mockResolvedValueOnce({ action: 'dateSetAction', ...picked });
+  }
+  await press('combobox', 'Birthday');
+  for (const calendar of screen.container.queryAll((view) => view.type === 'RNDateTimePicker')) {
+    await fireEvent(calendar, 'change', { nativeEvent: picked });
+  }
+  for (const [name, text] of Object.entries({ Year: '2020', Month: 'February', Day: '29' })) {
+    expect(await screen.findByRole('combobox', { name, value: { text } })).toBeOnTheScreen();
+  }
 });

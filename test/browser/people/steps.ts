@@ -19,7 +19,9 @@ export async function choose(page, name, option) {
   const sheet = page.getByRole('dialog');
   await expect(sheet).toBeVisible();
   const search = sheet.getByRole('searchbox');
+  // A long list draws its later options only once it is searched or scrolled.
   if (await search.isVisible()) await search.fill(option);
+  else await sheet.getByRole('radio').last().scrollIntoViewIfNeeded();
   await sheet
     .getByRole('radio')
     .filter({ has: page.getByText(option, { exact: true }) })
