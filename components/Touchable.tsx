@@ -1,9 +1,18 @@
-import { Platform, Pressable, type PressableProps, StyleSheet, type ViewProps } from 'react-native';
+import type { Ref } from 'react';
+import {
+  type HostInstance,
+  Platform,
+  Pressable,
+  type PressableProps,
+  StyleSheet,
+  type ViewProps,
+} from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'role' | 'style' | 'onPress'> {
   role: NonNullable<PressableProps['role']>;
   style?: ViewProps['style'];
   onPress: () => void;
+  ref?: Ref<HostInstance>;
 }
 
 export default function Touchable({

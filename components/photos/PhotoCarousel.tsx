@@ -52,7 +52,7 @@ export default function PhotoCarousel({ photos }: PhotoCarouselProps) {
         {photos.map((photo, index) => (
           <Touchable
             key={photo.id}
-            {...(index === page && { ref: shownPage })}
+            ref={index === page ? shownPage : undefined}
             role="button"
             aria-label={t('photos.position', { number: index + 1, total })}
             accessibilityHint={t('photos.view')}
