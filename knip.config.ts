@@ -8,7 +8,7 @@ export default {
     'plugins/*.ts',
     'test/**/*.test.{ts,tsx}',
     // The benchmarks bundle these by name.
-    'bench/backup/{diskFiles,diskOutbox,inNode,onHermes}.ts',
+    'bench/backup/{diskFiles,diskKeyValue,diskOutbox,inNode,onHermes}.ts',
     'bench/browser/probe.ts',
     'bench/hermes/{builtIns.js,rulesOnHermes.ts}',
   ],

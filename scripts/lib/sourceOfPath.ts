@@ -8,7 +8,9 @@ export default function sourceOfPath(filePath: string): ByteSource {
     size: statSync(filePath).size,
     read: async (offset, length) => {
       const file = await open(filePath);
-      const { buffer, bytesRead } = await file.read(new Uint8Array(length), 0, length, offset).finally(() => file.close());
+      const { buffer, bytesRead } = await file
+        .read(new Uint8Array(length), 0, length, offset)
+        .finally(() => file.close());
       return buffer.subarray(0, bytesRead);
     },
   };
