@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, type FlatListInstance, StyleSheet, View } from 'react-native';
 
 import { textMatcher } from '@/rules/search/textMatcher';
 import { space } from '@/theme/measures';
@@ -13,6 +13,8 @@ import FieldError from './FieldError';
 import OptionRow from './OptionRow';
 import SearchField from './SearchField';
 import Sheet from './Sheet';
+
+const ROWS_ABOVE_CHOSEN = 2;
 
 export interface Option<Value> {
   value: Value;
@@ -53,6 +55,17 @@ export default function OptionSheet<Value>({
     ? shown.find((option) => foldText(option.label) === foldText(name))
     : undefined;
   const canAdd = onAdd !== undefined && name !== '' && !exact;
+
+  // A list without a search is short and even, so it is drawn whole and opens at the chosen row.
+  const list = useRef<FlatListInstance>(null);
+  const showChosen = (_width: number, height: number) => {
+    const rowsAbove = options.findIndex((option) => option.value === value) - ROWS_ABOVE_CHOSEN;
+    if (rowsAbove > 0)
+      list.current?.scrollToOffset({
+        offset: (height * rowsAbove) / options.length,
+        animated: false,
+      });
+  };
 
   const choose = (option: Option<Value>) => {
     onClose();
@@ -95,7 +108,9 @@ export default function OptionSheet<Value>({
         role="radiogroup"
         aria-label={label}
         data={shown}
-        initialNumToRender={16}
+        ref={list}
+        initialNumToRender={searchLabel ? 16 : options.length}
+        onContentSizeChange={searchLabel ? undefined : showChosen}
         keyboardShouldPersistTaps="handled"
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => (

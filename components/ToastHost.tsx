@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +20,14 @@ export default function ToastHost({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast>();
   const action = toast?.action;
+
+  // An action belongs to the screen that offered it: under an editor, an Undo would be saved over.
+  const pathname = usePathname();
+  const [lastPathname, setLastPathname] = useState(pathname);
+  if (pathname !== lastPathname) {
+    setLastPathname(pathname);
+    if (action) setToast(undefined);
+  }
 
   useEffect(() => {
     if (!toast) return;

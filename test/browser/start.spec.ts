@@ -2,6 +2,23 @@ import { expect, expectAccessible, storedJournal, test } from '@/test/support/br
 import { button, heading, openApp, tiles } from '@/test/support/browser/giftScreens';
 import { aGift, aJournal } from '@/test/support/records';
 
+test('acceptance check 1: every tab of a fresh install is empty, and none asks for a sign-in', async ({
+  page,
+}) => {
+  await openApp(page);
+  for (const [name, words] of [
+    ['People', 'Add someone who matters.'],
+    ['Calendar', 'Nothing coming up'],
+    ['Charts', 'Nothing to chart yet'],
+    ['Settings', 'Never'],
+    ['Gifts', 'No gifts yet'],
+  ]) {
+    await page.getByRole('tab', { name }).click();
+    await expect(page.getByText(words, { exact: true })).toBeVisible();
+    await expect(page.getByText(/sign.?(in|up)|log.?in/i)).toHaveCount(0);
+  }
+});
+
 for (const [locale, words, currency] of [
   ['ja-JP', 'まだ贈り物がありません', 'JPY'],
   ['zh-CN', '还没有礼物', 'CNY'],
