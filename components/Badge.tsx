@@ -12,14 +12,23 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** On a picture, which does not grow with the system's text size. */
+  isFixedSize?: boolean;
 }
 
-export default function Badge({ label, tone = 'muted', icon }: BadgeProps) {
+export default function Badge({ label, tone = 'muted', icon, isFixedSize }: BadgeProps) {
   const palette = usePalette();
   return (
     <View style={[styles.badge, { backgroundColor: tintOf(palette, tone) }]}>
       {icon && <Icon name={icon} size={11} tone={tone} />}
-      <AppText variant="caption" strong tone={tone} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="caption"
+        strong
+        tone={tone}
+        numberOfLines={1}
+        allowFontScaling={!isFixedSize}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -14,7 +14,8 @@ function wordsIn(language: string) {
   };
   const yearMonth = writer({ year: 'numeric', month: 'long' });
   const monthDay = writer({ month: 'long', day: 'numeric' });
-  const month = writer({ month: 'long' });
+  // In Chinese the long form, 十一月, reads as a month of the lunar calendar.
+  const month = writer({ month: language === 'en' ? 'long' : 'short' });
   const shortMonth = writer({ month: 'short' });
   const year = writer({ year: 'numeric' });
   const weekday = writer({ weekday: 'short' });

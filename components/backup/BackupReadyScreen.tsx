@@ -53,6 +53,7 @@ export default function BackupReadyScreen({ backup, onClose }: BackupReadyScreen
               {question}
             </AppText>
             <Button
+              grow
               look="outlined"
               tone="text"
               label={t('backup.ready.notYet')}

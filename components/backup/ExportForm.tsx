@@ -50,7 +50,7 @@ export default function ExportForm({ control, onExport, onClose }: ExportFormPro
       onBack={onClose}
       footer={
         <>
-          <Button look="outlined" tone="text" label={t('common.cancel')} onPress={onClose} />
+          <Button grow look="outlined" tone="text" label={t('common.cancel')} onPress={onClose} />
           <Button grow label={t('backup.export.start')} onPress={onExport} />
         </>
       }

@@ -40,6 +40,7 @@ export default function ImportSummary({
       footer={
         <>
           <Button
+            grow
             look="outlined"
             tone="text"
             label={t('common.cancel')}

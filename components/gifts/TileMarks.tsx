@@ -39,7 +39,7 @@ export default function TileMarks({ gift }: { gift: Gift }) {
       </View>
       {gift.status === 'planned' && (
         <View style={[styles.edge, styles.bottom]}>
-          <Badge label={t('gifts.status.planned')} tone="warning" />
+          <Badge isFixedSize label={t('gifts.status.planned')} tone="warning" />
         </View>
       )}
     </>

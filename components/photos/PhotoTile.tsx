@@ -30,7 +30,7 @@ export default function PhotoTile({ photo, number, total, onPress, onRemove }: P
         style={styles.tile}
       >
         <PhotoThumbnail photo={photo} />
-        {isCover && <Badge label={t('photos.cover')} tone="primary" />}
+        {isCover && <Badge isFixedSize label={t('photos.cover')} tone="primary" />}
       </Touchable>
       <RemovePhotoButton number={number} onPress={onRemove} />
     </View>
