@@ -4,7 +4,15 @@ import { VALUES } from '@/dev/seedBrowser';
 import { TEST_PASSWORD, WRONG_PASSWORD } from '@/dev/testPasswords';
 import { fileHolding, onceRestored, photoFilesIn } from '@/test/backup/contents';
 import { unseal } from '@/test/backup/referenceFormat';
-import { expect, seedJournal, storedJournal, storedValues, test } from '@/test/support/browser';
+import {
+  expect,
+  press,
+  seedJournal,
+  shown,
+  storedJournal,
+  storedValues,
+  test,
+} from '@/test/support/browser';
 import { aGift, aJournal, anId, aPerson, aPhoto } from '@/test/support/records';
 
 import {
@@ -13,11 +21,9 @@ import {
   journalIn,
   openWith,
   photoPathsIn,
-  press,
   replaceAll,
   seed,
-  shown,
-} from './backupSteps';
+} from '@/test/support/browser/backupSteps';
 
 const NAMES = ['Margaret Okafor', '田中 愛子', '김민준'];
 const TITLES = ['Picture book', 'Bouquet', 'ショートケーキ', '커플 머그컵', '水果礼盒'];

@@ -1,7 +1,7 @@
 import { TEST_PASSWORD, WRONG_PASSWORD } from '@/dev/testPasswords';
 import { fileHolding, fullWidth, someContents } from '@/test/backup/contents';
 import { seal, unseal } from '@/test/backup/referenceFormat';
-import { expect, expectAccessible, test } from '@/test/support/browser';
+import { expect, expectAccessible, press, shown, test } from '@/test/support/browser';
 
 import {
   chooseFile,
@@ -11,11 +11,9 @@ import {
   openWith,
   passwordField,
   photoPathsIn,
-  press,
   seed,
-  shown,
   startExport,
-} from './backupSteps';
+} from '@/test/support/browser/backupSteps';
 
 for (const appearance of ['light', 'dark']) {
   test.describe(`in ${appearance}`, () => {

@@ -1,6 +1,13 @@
 import { aBirthday, aPlan, aThankYou } from '@/test/reminders/datedRecords';
-import { expect, expectAccessible, seedJournal, storedJournal, test } from '@/test/support/browser';
-import { button, heading } from '@/test/support/browser/giftScreens';
+import {
+  button,
+  expect,
+  expectAccessible,
+  heading,
+  seedJournal,
+  storedJournal,
+  test,
+} from '@/test/support/browser';
 import { aGift, aJournal } from '@/test/support/records';
 
 const mei = aBirthday('1990-06-17', { name: 'Mei' });

@@ -1,5 +1,4 @@
-import { expect, expectAccessible, test } from '@/test/support/browser';
-import { button, field } from '@/test/support/browser/giftScreens';
+import { button, expect, expectAccessible, field, test } from '@/test/support/browser';
 import {
   choosePhotos,
   expectPhotoCount,

@@ -1,7 +1,6 @@
 import { AWKWARD_MOMENTS, TIME_ZONES } from '@/test/reminders/awkwardMoments';
 import { aBirthday, aPlan } from '@/test/reminders/datedRecords';
-import { expect, seedJournal, storedJournal, test } from '@/test/support/browser';
-import { button, field } from '@/test/support/browser/giftScreens';
+import { button, expect, field, seedJournal, storedJournal, test } from '@/test/support/browser';
 import { aJournal } from '@/test/support/records';
 
 const DAY_NAMES = {

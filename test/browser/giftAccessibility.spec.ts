@@ -1,16 +1,18 @@
 import { photoFilesOf } from '@/dev/sample/photoFiles';
 import { sampleJournal } from '@/dev/sample/sampleJournal';
-import { expect, expectAccessible, test } from '@/test/support/browser';
 import {
   button,
+  expect,
+  expectAccessible,
   field,
   heading,
   openApp,
   picker,
   radio,
+  test,
   tiles,
   toggle,
-} from '@/test/support/browser/giftScreens';
+} from '@/test/support/browser';
 import { aGift, aJournal } from '@/test/support/records';
 
 for (const colorScheme of ['light', 'dark']) {

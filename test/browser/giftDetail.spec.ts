@@ -1,14 +1,17 @@
 import { drawingBytes } from '@/dev/sample/photoFiles';
-import { expect, storedFiles, storedJournal, test } from '@/test/support/browser';
 import {
   button,
+  expect,
   field,
   heading,
   openApp,
   radio,
+  storedFiles,
+  storedJournal,
+  test,
   tiles,
   toggle,
-} from '@/test/support/browser/giftScreens';
+} from '@/test/support/browser';
 import { aGift, aJournal, anId, aPerson, aPhoto } from '@/test/support/records';
 
 const mei = aPerson({ name: 'Sato Mei' });

@@ -1,28 +1,33 @@
 import { drawingBytes } from '@/dev/sample/photoFiles';
-import { expect, storedFiles, storedJournal, storedValues, test } from '@/test/support/browser';
 import {
   button,
   choose,
+  expect,
   field,
+  fillStorage,
   heading,
   openApp,
   picker,
   radio,
+  storedFiles,
+  storedJournal,
+  storedValues,
+  test,
   tiles,
   toggle,
-} from '@/test/support/browser/giftScreens';
+} from '@/test/support/browser';
+import { choosePhotos } from '@/test/support/browser/photoSteps';
 import { aGift, aJournal, aLabel, aPerson } from '@/test/support/records';
 
-async function choosePhotos(page, ...drawings) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose photos').click();
-  const files = drawings.map((name) => ({
-    name: `${name}.jpg`,
-    mimeType: 'image/jpeg',
-    buffer: Buffer.from(drawingBytes(name)),
-  }));
-  await (await chooser).setFiles(files);
-}
+const chooseDrawings = (page, ...drawings) =>
+  choosePhotos(
+    page,
+    drawings.map((name) => ({
+      name: `${name}.jpg`,
+      mimeType: 'image/jpeg',
+      buffer: Buffer.from(drawingBytes(name)),
+    })),
+  );
 
 async function addShop(page, name) {
   await picker(page, 'Shop').click();
@@ -41,7 +46,7 @@ test('acceptance check 2: a gift with a new person and two photos becomes a tile
   await openApp(page);
   await button(page, 'Add gift').click();
   await radio(page, 'Given').click();
-  await choosePhotos(page, 'tea', 'cups');
+  await chooseDrawings(page, 'tea', 'cups');
   await field(page, 'Person').fill('Sato Mei');
   await button(page, 'Add “Sato Mei”').click();
   await field(page, 'Title').fill('Tea set');
@@ -144,7 +149,7 @@ test('leaving with changes asks first, by going back too, and leaves nothing beh
   await button(page, 'Add gift').click();
   await button(page, 'Cancel').click();
   await button(page, 'Add gift').click();
-  await choosePhotos(page, 'tea');
+  await chooseDrawings(page, 'tea');
   await field(page, 'Person').fill('Mei');
   await button(page, 'Add “Mei”').click();
   await addShop(page, 'Kotori');
@@ -165,19 +170,13 @@ test('leaving with changes asks first, by going back too, and leaves nothing beh
 test('a failed write says why, and the form stays filled for another try', async ({ page }) => {
   await openApp(page, { url: '/gift/new' });
   await field(page, 'Title').fill('Tea');
-  const freeSpace = await page.evaluateHandle(() => {
-    const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('', 'QuotaExceededError');
-    };
-    return () => Object.assign(IDBObjectStore.prototype, { put });
-  });
+  const freeSpace = await fillStorage(page);
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toContainText('This device is out of storage.');
   await button(page, 'OK').click();
   await expect(field(page, 'Title')).toHaveValue('Tea');
 
-  await freeSpace.evaluate((restore) => void restore());
+  await freeSpace();
   await button(page, 'Save').click();
   await expect(tiles(page)).toHaveCount(1);
 });
@@ -187,7 +186,7 @@ test('a half-filled editor survives the app being killed, with its photos', asyn
   context,
 }) => {
   await openApp(page, { url: '/gift/new' });
-  await choosePhotos(page, 'cake');
+  await chooseDrawings(page, 'cake');
   await field(page, 'Title').fill('Cake');
   await field(page, 'Person').fill('Grandma');
   await expect
@@ -234,7 +233,7 @@ test('namesakes have to be told apart, and the chosen one shows past gifts', asy
 test('markup and placeholders in a title stay text everywhere', async ({ page }) => {
   const title = '<b>{{count}}</b> $t(x) .*';
   await openApp(page, { journal: aJournal({ gifts: [aGift()] }), url: '/gift/new' });
-  await choosePhotos(page, 'toy');
+  await chooseDrawings(page, 'toy');
   await field(page, 'Title').fill(title);
   await field(page, 'Person').fill(title);
   await button(page, `Add “${title}”`).click();

@@ -1,14 +1,15 @@
-import { expect, test } from '@/test/support/browser';
 import {
   button,
   choose,
+  expect,
   expectTitles,
   heading,
   openApp,
   radio,
+  test,
   tileNames,
   tiles,
-} from '@/test/support/browser/giftScreens';
+} from '@/test/support/browser';
 import { aGift, aJournal, aLabel, aPerson } from '@/test/support/records';
 import { shiftDay } from '@/utils/days';
 

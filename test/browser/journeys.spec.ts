@@ -1,18 +1,24 @@
-import { expect, storedJournal, test } from '@/test/support/browser';
 import {
   button,
   choose,
+  expect,
   field,
   heading,
   openApp,
+  openTab,
   radio,
+  storedJournal,
+  test,
   tileNames,
   toggle,
-} from '@/test/support/browser/giftScreens';
+} from '@/test/support/browser';
 
-import { chooseFile, downloadBackup, openWith, replaceAll } from './backupSteps';
-
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
+import {
+  chooseFile,
+  downloadBackup,
+  openWith,
+  replaceAll,
+} from '@/test/support/browser/backupSteps';
 
 test.describe('in Japan', () => {
   test.use({ locale: 'ja-JP', permissions: ['camera', 'notifications'] });
@@ -63,8 +69,8 @@ test.describe('in America', () => {
     test.slow();
     await openApp(page, { url: '/people' });
     for (const [name, month, day] of [
-      ['Mom', 'November', /^28/],
-      ['Leo', 'December', /^6/],
+      ['Mom', 'November', '28'],
+      ['Leo', 'December', '6'],
     ]) {
       await button(page, 'Add person').click();
       await field(page, 'Name').fill(name);

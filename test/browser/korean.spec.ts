@@ -5,11 +5,17 @@ import { sampleJournal } from '@/dev/sample/sampleJournal';
 import { TEST_PASSWORD } from '@/dev/testPasswords';
 import currencyNames from '@/locales/currencyNames';
 import translations from '@/locales/translations';
-import { expect, test } from '@/test/support/browser';
-import { field, heading, openApp } from '@/test/support/browser/giftScreens';
+import {
+  choose,
+  control,
+  expect,
+  field,
+  heading,
+  openApp,
+  openTab,
+  test,
+} from '@/test/support/browser';
 import { aJournal, anId } from '@/test/support/records';
-
-import { choose, control, openTab } from './people/steps';
 
 /** Names, and not English words. CFA and CFP stand in the Korean names of three currencies. */
 const LATIN_NAMES = new Set([

@@ -1,5 +1,4 @@
-import { expect, expectAccessible, storedFiles, test } from '@/test/support/browser';
-import { button } from '@/test/support/browser/giftScreens';
+import { button, expect, expectAccessible, storedFiles, test } from '@/test/support/browser';
 import {
   choosePhotos,
   expectPhotoCount,

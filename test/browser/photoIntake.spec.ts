@@ -1,7 +1,6 @@
 import { truncate, writeFile } from 'node:fs/promises';
 
-import { expect, storedFiles, storedJournal, test } from '@/test/support/browser';
-import { button, field } from '@/test/support/browser/giftScreens';
+import { button, expect, field, storedFiles, storedJournal, test } from '@/test/support/browser';
 import {
   choosePhotos,
   expectPhotoCount,

@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { thumbnailPathOf } from '@/rules/photoPaths';
-import { expect, expectAccessible, storedFiles, test } from '@/test/support/browser';
-import { button } from '@/test/support/browser/giftScreens';
+import { button, expect, expectAccessible, storedFiles, test } from '@/test/support/browser';
 import {
   choosePhotos,
   middleOf,

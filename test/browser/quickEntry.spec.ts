@@ -1,13 +1,15 @@
-import { expect, storedJournal, test } from '@/test/support/browser';
 import {
   button,
+  expect,
   field,
   openApp,
   picker,
   radio,
+  storedJournal,
+  test,
   tiles,
   toggle,
-} from '@/test/support/browser/giftScreens';
+} from '@/test/support/browser';
 import { aGift, aJournal, aPerson } from '@/test/support/records';
 
 const mei = aPerson({ name: 'Sato Mei' });

@@ -6,15 +6,25 @@ import {
   tapNotification,
   waitUntil,
 } from '@/test/reminders/watchedPage';
-import { expect, expectAccessible, storedJournal, test } from '@/test/support/browser';
-import { button, choose, field, heading, radio, toggle } from '@/test/support/browser/giftScreens';
+import {
+  button,
+  choose,
+  expect,
+  expectAccessible,
+  field,
+  openTab,
+  heading,
+  radio,
+  storedJournal,
+  test,
+  toggle,
+} from '@/test/support/browser';
 import { aGift } from '@/test/support/records';
 
 const OFF = 'Reminders are off in system settings.';
 
 const moment = (page, name) => page.getByLabel(name, { exact: true });
 const shownText = (page, text) => page.getByText(text).filter({ visible: true });
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function fillMarchBirthday(page) {
   await field(page, 'Name').fill('Mei');

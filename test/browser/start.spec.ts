@@ -1,5 +1,13 @@
-import { expect, expectAccessible, storedJournal, test } from '@/test/support/browser';
-import { button, heading, openApp, tiles } from '@/test/support/browser/giftScreens';
+import {
+  button,
+  expect,
+  expectAccessible,
+  heading,
+  openApp,
+  storedJournal,
+  test,
+  tiles,
+} from '@/test/support/browser';
 import { aGift, aJournal } from '@/test/support/records';
 
 test('acceptance check 1: every tab of a fresh install is empty, and none asks for a sign-in', async ({

@@ -1,7 +1,7 @@
-import { expect, expectAccessible, test } from '@/test/support/browser';
+import { control, expect, expectAccessible, test } from '@/test/support/browser';
 import { aGift, aLabel, anId, aPerson } from '@/test/support/records';
 
-import { control, openWith } from './steps';
+import { openWith } from './steps';
 
 const labels = [
   aLabel(),

@@ -1,8 +1,18 @@
-import { expect, storedJournal, test } from '@/test/support/browser';
-import { button, heading } from '@/test/support/browser/giftScreens';
+import {
+  button,
+  choose,
+  control,
+  expect,
+  heading,
+  openTab,
+  press,
+  shown,
+  storedJournal,
+  test,
+} from '@/test/support/browser';
 import { aGift } from '@/test/support/records';
 
-import { choose, control, openTab, openWith, press, shown } from './steps';
+import { openWith } from './steps';
 
 const totals = (page) => control(page, 'group', 'Totals');
 const amounts = (page) => page.getByRole('group', { name: 'Amount by month' });

@@ -1,10 +1,24 @@
 import { readFileSync } from 'node:fs';
 
-import { expect, storedFiles, storedJournal, test } from '@/test/support/browser';
-import { button, field, heading, radio } from '@/test/support/browser/giftScreens';
+import {
+  button,
+  choose,
+  control,
+  expect,
+  field,
+  fillStorage,
+  heading,
+  openTab,
+  press,
+  radio,
+  shown,
+  storedFiles,
+  storedJournal,
+  test,
+} from '@/test/support/browser';
 import { aGift, aLabel, anId, aPerson, aPhoto } from '@/test/support/records';
 
-import { choose, control, fillStorage, openTab, openWith, press, shown } from './steps';
+import { openWith } from './steps';
 
 const PICTURES = ['tea', 'cups'].map((name) => `dev/sample/drawings/${name}.jpg`);
 

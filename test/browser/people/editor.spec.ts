@@ -1,8 +1,20 @@
-import { expect, storedJournal, test } from '@/test/support/browser';
-import { button, field, heading, radio } from '@/test/support/browser/giftScreens';
+import {
+  button,
+  choose,
+  control,
+  expect,
+  field,
+  fillStorage,
+  heading,
+  press,
+  radio,
+  shown,
+  storedJournal,
+  test,
+} from '@/test/support/browser';
 import { aLabel, aPerson } from '@/test/support/records';
 
-import { choose, control, fillStorage, openWith, press, shown } from './steps';
+import { openWith } from './steps';
 
 const storedPeople = async (page) => (await storedJournal(page)).people.all();
 

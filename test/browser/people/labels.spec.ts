@@ -1,9 +1,17 @@
 import { labelsOfKinds } from '@/rules/labelChoices';
-import { expect, storedJournal, test } from '@/test/support/browser';
-import { button, field } from '@/test/support/browser/giftScreens';
+import {
+  button,
+  expect,
+  field,
+  fillStorage,
+  openTab,
+  press,
+  storedJournal,
+  test,
+} from '@/test/support/browser';
 import { aGift, aLabel, aPerson } from '@/test/support/records';
 
-import { fillStorage, openTab, openWith, press } from './steps';
+import { openWith } from './steps';
 
 const HALF_A_HANDLE = 26;
 

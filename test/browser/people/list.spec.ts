@@ -1,8 +1,17 @@
-import { expect, test } from '@/test/support/browser';
-import { button, heading, radio } from '@/test/support/browser/giftScreens';
+import {
+  button,
+  control,
+  expect,
+  heading,
+  openTab,
+  press,
+  radio,
+  shown,
+  test,
+} from '@/test/support/browser';
 import { aGift, aLabel, aPerson } from '@/test/support/records';
 
-import { control, openTab, openWith, press, shown } from './steps';
+import { openWith } from './steps';
 
 const cards = (page) => page.getByRole('button', { name: /\d( gifts?|件|份)$/ });
 

@@ -1,8 +1,17 @@
 import { version } from '@/package.json';
-import { expect, storedJournal, test } from '@/test/support/browser';
-import { button, heading, radio } from '@/test/support/browser/giftScreens';
+import {
+  button,
+  choose,
+  expect,
+  heading,
+  press,
+  radio,
+  shown,
+  storedJournal,
+  test,
+} from '@/test/support/browser';
 
-import { choose, openWith, press, shown } from './steps';
+import { openWith } from './steps';
 
 test('currencies are found by code or by name, the likeliest first', async ({ page }) => {
   await openWith(page, '/settings', { settings: { currency: 'EUR', language: 'ja' } });

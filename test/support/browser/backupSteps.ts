@@ -2,12 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { TEST_PASSWORD } from '@/dev/testPasswords';
 import { comparable, journalHolding, photoFilesIn } from '@/test/backup/contents';
-import { seedJournal, storedFiles, storedJournal } from '@/test/support/browser';
-import { button, toggle } from '@/test/support/browser/giftScreens';
-
-export const press = (page, name) => button(page, name).click();
-
-export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+import { press, seedJournal, storedFiles, storedJournal, toggle } from '@/test/support/browser';
 
 export const passwordField = (page) => page.getByLabel('Password', { exact: true });
 

@@ -1,41 +1,34 @@
 import { expect } from '@playwright/test';
 
-import { seedJournal } from '@/dev/seedBrowser';
+export const control = (scope, role, name) => scope.getByRole(role, { name, exact: true });
 
-/** Midday on Saturday 14 November 2026, in the time zone of the tests. */
-const NOON = new Date('2026-11-14T12:00:00+09:00');
+const ofRole = (role) => (scope, name) => control(scope, role, name);
 
-export async function openApp(page, { journal = undefined, files = undefined, url = '/' } = {}) {
-  await page.clock.setFixedTime(NOON);
-  if (journal) await seedJournal(page, journal, files);
-  await page.goto(url);
-}
+export const button = ofRole('button');
+export const field = ofRole('textbox');
+export const radio = ofRole('radio');
+export const toggle = ofRole('switch');
+export const picker = ofRole('combobox');
+export const heading = ofRole('heading');
 
-const control = (role) => (scope, name) => scope.getByRole(role, { name, exact: true });
+export const press = (scope, name) => button(scope, name).click();
 
-export const button = control('button');
-export const field = control('textbox');
-export const radio = control('radio');
-export const toggle = control('switch');
-export const picker = control('combobox');
-export const heading = control('heading');
+export const openTab = (page, name) => control(page, 'tab', name).click();
 
-export const tiles = (page) => page.getByRole('button', { name: /, (Given|Received), / });
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
-export const tileNames = (page) =>
-  tiles(page).evaluateAll((all) =>
-    all
-      .map((tile) => ({ name: tile.ariaLabel, box: tile.getBoundingClientRect() }))
-      .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
-      .map(({ name }) => name),
-  );
-
-export const expectTitles = (page, titles) =>
-  expect
-    .poll(async () => (await tileNames(page)).map((name) => name.split(', ')[0]))
-    .toEqual(titles);
-
-export async function choose(page, pickerName, option) {
-  await picker(page, pickerName).click();
-  await page.getByRole('dialog').getByRole('radio', { name: option }).click();
+/** Opens a picker, or a row of Settings, and takes one of its options. */
+export async function choose(page, name, option) {
+  await picker(page, name).or(button(page, name)).click();
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toBeVisible();
+  const search = sheet.getByRole('searchbox');
+  // A long list draws its later options only once it is searched or scrolled.
+  if (await search.isVisible()) await search.fill(option);
+  else await sheet.getByRole('radio').last().scrollIntoViewIfNeeded();
+  await sheet
+    .getByRole('radio')
+    .filter({ has: page.getByText(option, { exact: true }) })
+    .click();
+  await expect(sheet).toBeHidden();
 }

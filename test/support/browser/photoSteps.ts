@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { seedJournal } from '@/dev/seedBrowser';
 import { aGift, aJournal, anId, aPhoto } from '@/test/support/records';
 
-import { button, field } from './giftScreens';
+import { button, field } from './controls';
 import { lookAt, plainPictures } from './pictures';
 import { storedFiles, storedJournal } from './stored';
 
