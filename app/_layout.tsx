@@ -6,6 +6,7 @@ import DialogHost from '@/components/DialogHost';
 import JournalGate from '@/components/JournalGate';
 import NavigationColors from '@/components/NavigationColors';
 import ReminderRunner from '@/components/reminders/ReminderRunner';
+import ScreenPreloader from '@/components/ScreenPreloader';
 import ScreenStack from '@/components/ScreenStack';
 import ToastHost from '@/components/ToastHost';
 import { AppearanceProvider } from '@/contexts/AppearanceContext';
@@ -28,6 +29,7 @@ export default function RootLayout() {
                     <ScreenStack />
                   </NavigationColors>
                   <ReminderRunner />
+                  <ScreenPreloader />
                 </JournalGate>
               </ToastHost>
             </DialogHost>
