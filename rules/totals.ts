@@ -1,6 +1,8 @@
 import Decimal from 'decimal.js';
 
 import type { Direction, Gift, GiftStatus } from '@/types/gift';
+import groupedBy from '@/utils/groupedBy';
+import memoizeByText from '@/utils/memoizeByText';
 
 const ExactDecimal = Decimal.clone({ precision: 40 });
 
@@ -20,11 +22,21 @@ interface Tally {
   timesByAmount: Map<string, number>;
 }
 
+/** Parsing costs more than adding, and each keystroke of a search sums the same amounts again. */
+const decimalOf = memoizeByText((amount) => new ExactDecimal(amount));
+
 function totalOf({ count, timesByAmount }: Tally): Total {
   let sum = new ExactDecimal(0);
-  timesByAmount.forEach((times, amount) => {
-    sum = sum.plus(times === 1 ? amount : ExactDecimal.mul(amount, times));
-  });
+  groupedBy([...timesByAmount.keys()], (amount) => timesByAmount.get(amount) ?? 0).forEach(
+    (amounts, times) => {
+      sum = sum.plus(
+        amounts
+          .map(decimalOf)
+          .reduce((a, b) => a.plus(b))
+          .times(times),
+      );
+    },
+  );
   return { count, amount: sum.toFixed() };
 }
 

@@ -34,6 +34,9 @@ export const withEverydayNumerals = (text: string) =>
 export const withArabicDigits = (text: string) =>
   text.replace(/[〇一二三四五六七八九]/g, (digit) => String(DIGITS.indexOf(digit)));
 
+export const hasNumeral = (text: string) =>
+  /\d/.test(text) || [...text].some((character) => EVERYDAY_FORMS.has(character));
+
 const shifted = (value: Decimal, zeros: number) => value.times(`1e${zeros}`);
 
 function readDigits(text: string, how: Interpretation): Decimal | undefined {

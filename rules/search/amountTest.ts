@@ -1,4 +1,5 @@
 import { readAmount } from '@/rules/amounts/readAmount';
+import { hasNumeral } from '@/rules/amounts/readNumeral';
 import { moneyText } from '@/rules/money';
 
 import { FIELD_BREAK, type SearchWord } from './searchWords';
@@ -29,10 +30,14 @@ function phrasesAround(words: readonly SearchWord[], index: number): SearchWord[
 
 /**
  * Whether the word at `index`, alone or with its neighbours, is the start of an amount as it is
- * printed, or the whole of it as the amount field would read it.
+ * printed, or the whole of it as the amount field would read it. Most words can be neither a
+ * number nor a currency's code, and get no test.
  */
 export function amountTest(words: readonly SearchWord[], index: number) {
   const phrases = phrasesAround(words, index);
+  const mayBeCode = /^[a-z]{3}$/.test(words[index]?.folded ?? '');
+  if (!mayBeCode && !phrases.flat().some((word) => hasNumeral(word.folded))) return undefined;
+
   const printedStarts = phrases
     .map((phrase) => phrase.map((word) => word.folded).join(''))
     .filter((text) => /^\d/.test(text))

@@ -14,31 +14,43 @@ export interface GiftSearchScope extends Pick<JournalTables, 'people' | 'labels'
 }
 
 /** Only a gift's own fields, so that renaming a person or a label leaves every entry good. */
-export const searchEntryOf = memoizeWeakly(({ title, notes, amount, currency }: Gift) => ({
-  text: foldFields(title, notes),
-  amountKeys: amount === undefined ? '' : amountKeysOf(amount, currency),
+export const searchEntryOf = memoizeWeakly((gift: Gift) => ({
+  gift,
+  text: foldFields(gift.title, gift.notes),
+  amountKeys: gift.amount === undefined ? '' : amountKeysOf(gift.amount, gift.currency),
+  // Gifts come in many shapes and entries in one, which makes these quicker to read from here.
+  currency: gift.currency,
+  occasion: gift.occasion,
+  personId: gift.personId,
+  shopLabelId: gift.shopLabelId,
 }));
+
+type SearchEntry = ReturnType<typeof searchEntryOf>;
+
+const searchEntriesOf = memoizeWeakly((gifts: readonly Gift[]) => gifts.map(searchEntryOf));
 
 const foldedLabelOf = memoizeWeakly((label: Label) => foldField(label.name));
 
 const idsOf = (rows: readonly { id: string }[]) =>
   new Set<string | undefined>(rows.map((row) => row.id));
 
-function giftsWith(
+function entriesWith(
   word: SearchWord,
   isInAmount: ReturnType<typeof amountTest>,
-  gifts: readonly Gift[],
+  entries: readonly SearchEntry[],
   { people, labels, occasionName, pinyinKeys }: GiftSearchScope,
 ) {
   const isPerson = personTest(word, pinyinKeys);
   const labelIds = idsOf(labels.all().filter((label) => word.isInName(foldedLabelOf(label))));
   const isFoundLabel = (id: string) => labelIds.has(id);
   const peopleAsked =
-    gifts.length < people.all().length
-      ? people.pick(gifts.flatMap((gift) => gift.personId ?? []))
+    entries.length < people.all().length
+      ? people.pick(entries.flatMap((entry) => entry.personId ?? []))
       : people.all();
   const personIds = idsOf(
-    peopleAsked.filter((person) => isPerson(person) || person.labelIds.some(isFoundLabel)),
+    peopleAsked.filter(
+      (person) => isPerson(person) || (labelIds.size > 0 && person.labelIds.some(isFoundLabel)),
+    ),
   );
   const occasions = new Set<Occasion | undefined>(
     OCCASIONS.filter((occasion) => word.isInText(foldField(occasionName(occasion)))),
@@ -47,22 +59,25 @@ function giftsWith(
   const [hasPeople, hasLabels, hasOccasions] = [personIds, labelIds, occasions].map(
     ({ size }) => size > 0,
   );
-  return gifts.filter((gift) => {
-    const { text, amountKeys } = searchEntryOf(gift);
-    return (
-      word.isInText(text) ||
-      (hasOccasions && occasions.has(gift.occasion)) ||
-      (hasPeople && personIds.has(gift.personId)) ||
-      (hasLabels && labelIds.has(gift.shopLabelId)) ||
-      isInAmount(amountKeys, gift.currency)
-    );
-  });
+  return entries.filter(
+    (entry) =>
+      word.isInText(entry.text) ||
+      (hasOccasions && occasions.has(entry.occasion)) ||
+      (hasPeople && personIds.has(entry.personId)) ||
+      (hasLabels && labelIds.has(entry.shopLabelId)) ||
+      isInAmount?.(entry.amountKeys, entry.currency),
+  );
 }
 
 /** The gifts in which every word is found, in the order given. A blank query gives `gifts` itself. */
-export function findGifts(scope: GiftSearchScope, gifts: readonly Gift[], query: string) {
+export function findGifts(
+  scope: GiftSearchScope,
+  gifts: readonly Gift[],
+  query: string,
+): readonly Gift[] {
   const words = searchWordsOf(query);
-  return narrowedBy(words, gifts, (found, word, index) =>
-    giftsWith(word, amountTest(words, index), found, scope),
-  );
+  if (words.length === 0) return gifts;
+  return narrowedBy(words, searchEntriesOf(gifts), (found, word, index) =>
+    entriesWith(word, amountTest(words, index), found, scope),
+  ).map((entry) => entry.gift);
 }
