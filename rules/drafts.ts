@@ -1,5 +1,6 @@
-import type { GiftDraft, GiftEntry, LabelChoice } from '@/types/giftEntry';
+import type { GiftDraft, GiftEntry } from '@/types/giftEntry';
 import type { Journal } from '@/types/journal';
+import type { LabelChoice } from '@/types/label';
 
 import { choiceOfLabel, choiceOfPerson, entryOfGift } from './entry/startingEntries';
 

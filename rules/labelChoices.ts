@@ -1,6 +1,5 @@
-import type { LabelChoice } from '@/types/giftEntry';
 import type { Journal } from '@/types/journal';
-import { type Label, LABEL_KINDS, type LabelKind } from '@/types/label';
+import { type Label, LABEL_KINDS, type LabelKind, type LabelChoice } from '@/types/label';
 import type { Person } from '@/types/person';
 import foldText from '@/utils/foldText';
 import memoizeWeakly from '@/utils/memoizeWeakly';

@@ -2,15 +2,10 @@ import { z } from 'zod';
 
 import { idSchema } from './fields';
 import { giftSchema } from './gift';
-import { labelSchema } from './label';
+import { labelChoiceSchema } from './label';
 import { storedPictureSchema } from './photo';
 
 const { shape } = giftSchema;
-
-/** A label as an editor holds it. One with no id, or whose id is gone, is made by the save. */
-const labelChoiceSchema = labelSchema
-  .pick({ id: true, kind: true, name: true })
-  .partial({ id: true });
 
 /** The gift editor's fields as they stand while typing, valid or not. */
 export const giftEntrySchema = z.object({
@@ -49,6 +44,5 @@ export const giftDraftSchema = z.object({
   batchIds: z.array(idSchema),
 });
 
-export type LabelChoice = z.infer<typeof labelChoiceSchema>;
 export type GiftEntry = z.infer<typeof giftEntrySchema>;
 export type GiftDraft = z.infer<typeof giftDraftSchema>;

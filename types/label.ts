@@ -11,5 +11,11 @@ export const labelSchema = z.object({
   sortOrder: z.int(),
 });
 
+/** A label as an editor holds it. One with no id, or whose id is gone, is made by the save. */
+export const labelChoiceSchema = labelSchema
+  .pick({ id: true, kind: true, name: true })
+  .partial({ id: true });
+
 export type Label = z.infer<typeof labelSchema>;
 export type LabelKind = Label['kind'];
+export type LabelChoice = z.infer<typeof labelChoiceSchema>;

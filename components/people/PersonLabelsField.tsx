@@ -8,8 +8,8 @@ import FormField from '@/components/FormField';
 import LabelNameSheet from '@/components/labels/LabelNameSheet';
 import { labelsOfKinds } from '@/rules/labelChoices';
 import type { PersonEntry } from '@/rules/people/personEntry';
-import type { LabelChoice } from '@/types/giftEntry';
 import type { Journal } from '@/types/journal';
+import type { LabelChoice } from '@/types/label';
 import foldText from '@/utils/foldText';
 
 interface PersonLabelsFieldProps {

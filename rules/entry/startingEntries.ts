@@ -1,8 +1,8 @@
 import { editableFigure } from '@/rules/money';
 import type { Gift } from '@/types/gift';
-import type { GiftEntry, LabelChoice } from '@/types/giftEntry';
+import type { GiftEntry } from '@/types/giftEntry';
 import type { Journal } from '@/types/journal';
-import type { Label } from '@/types/label';
+import type { Label, LabelChoice } from '@/types/label';
 import type { Person } from '@/types/person';
 
 const USUAL_REMINDER_DAYS = 3;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { labelsOfPerson } from '@/rules/labelChoices';
-import type { LabelChoice } from '@/types/giftEntry';
 import type { Journal } from '@/types/journal';
+import type { LabelChoice } from '@/types/label';
 import {
   type Birthday,
   birthdaySchema,

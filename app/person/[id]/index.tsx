@@ -8,14 +8,15 @@ import PersonHistory from '@/components/people/PersonHistory';
 import PersonProfile from '@/components/people/PersonProfile';
 import ScreenFrame from '@/components/ScreenFrame';
 import useGoBack from '@/hooks/useGoBack';
-import useJournal from '@/hooks/useJournal';
-import usePersonRemoval from '@/hooks/usePersonRemoval';
+import useJournalUntilGone from '@/hooks/useJournalUntilGone';
+import usePersonDeletion from '@/hooks/usePersonDeletion';
 
 export default function PersonRoute() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const goBack = useGoBack('/people');
-  const { shownJournal: journal, askAndRemove } = usePersonRemoval(useJournal());
+  const askAndDelete = usePersonDeletion();
+  const { journal, leaveAfter } = useJournalUntilGone(goBack);
   const person = journal.people.get(id);
   if (!person) return <MissingPersonScreen />;
 
@@ -34,7 +35,7 @@ export default function PersonRoute() {
             icon="trash-o"
             tone="danger"
             label={t('common.delete')}
-            onPress={() => void askAndRemove(person)}
+            onPress={() => leaveAfter(() => askAndDelete(person))}
           />
         </>
       }

@@ -6,8 +6,7 @@ import { choiceOfLabel } from '@/rules/entry/startingEntries';
 import { labelsOfKinds } from '@/rules/labelChoices';
 import { useJournalStore } from '@/stores/journalStore';
 import { TEXT_LIMITS } from '@/types/fields';
-import type { LabelChoice } from '@/types/giftEntry';
-import { type LabelKind, labelSchema } from '@/types/label';
+import { type LabelKind, labelSchema, type LabelChoice } from '@/types/label';
 
 interface LabelChoicePickerProps {
   words: 'shop' | 'newPersonLabel';

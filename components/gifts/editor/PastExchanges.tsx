@@ -10,7 +10,7 @@ import useEntryField from '@/hooks/editor/useEntryField';
 import useDateWords from '@/hooks/useDateWords';
 import { labelsOfPerson } from '@/rules/labelChoices';
 import { moneyText } from '@/rules/money';
-import { giftsByPerson } from '@/rules/timeline';
+import { giftsOfPerson } from '@/rules/people/history';
 import { totalsOf } from '@/rules/totals';
 import { radius, space } from '@/theme/measures';
 import { DIRECTIONS } from '@/types/gift';
@@ -29,7 +29,7 @@ export default function PastExchanges({ journal, person }: PastExchangesProps) {
   const dates = useDateWords();
   const [giftId] = useEntryField('giftId');
   const [currency] = useEntryField('currency');
-  const past = (giftsByPerson(journal.timeline).get(person.id) ?? []).filter(
+  const past = giftsOfPerson(journal.timeline, person.id).filter(
     (gift) => gift.status === 'done' && gift.id !== giftId,
   );
   const latest = DIRECTIONS.flatMap(

@@ -8,8 +8,8 @@ import LabelBadges from '@/components/labels/LabelBadges';
 import { usePalette } from '@/contexts/AppearanceContext';
 import usePeopleSearch from '@/hooks/usePeopleSearch';
 import { labelsOfPerson } from '@/rules/labelChoices';
+import { doneGiftCountOf } from '@/rules/people/history';
 import { bestMatches } from '@/rules/search/bestMatches';
-import { giftsByPerson } from '@/rules/timeline';
 import { shadows } from '@/theme/colors';
 import { radius, space } from '@/theme/measures';
 import type { Journal } from '@/types/journal';
@@ -49,7 +49,7 @@ export default function PersonSuggestions(props: PersonSuggestionsProps) {
           </View>
           <AppText variant="secondary" tone="muted">
             {t('gifts.count', {
-              count: giftsByPerson(journal.timeline).get(person.id)?.length ?? 0,
+              count: doneGiftCountOf(journal.timeline, person.id),
             })}
           </AppText>
         </Touchable>

@@ -1,25 +1,21 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Question, useAsk } from '@/contexts/DialogContext';
 import { useToast } from '@/contexts/ToastContext';
 import { giftsOfPerson } from '@/rules/people/history';
 import type { FateOfGifts } from '@/rules/people/personActions';
+import { currentJournal } from '@/stores/journalStore';
 import { removePerson } from '@/stores/personActions';
-import type { Journal } from '@/types/journal';
 import type { Person } from '@/types/person';
 
 import useAttempt from './useAttempt';
-import useGoBack from './useGoBack';
 
-/** Asks, deletes and goes back. `shownJournal` still holds the person while their screen leaves. */
-export default function usePersonRemoval(journal: Journal) {
+/** Asks what becomes of a person's gifts, and deletes them. Resolves with whether they are gone. */
+export default function usePersonDeletion() {
   const { t } = useTranslation();
   const ask = useAsk();
   const attempt = useAttempt();
   const showToast = useToast();
-  const goBack = useGoBack('/people');
-  const [journalBefore, setJournalBefore] = useState<Journal>();
 
   const choiceAbout = (count: number): Pick<Question<FateOfGifts>, 'message' | 'answers'> =>
     count === 0
@@ -35,22 +31,15 @@ export default function usePersonRemoval(journal: Journal) {
           ],
         };
 
-  const askAndRemove = async ({ id, name }: Person) => {
+  return async ({ id, name }: Person): Promise<boolean> => {
     const fate = await ask({
       icon: 'trash-o',
       tone: 'danger',
       title: t('people.remove.title', { name }),
-      ...choiceAbout(giftsOfPerson(journal.timeline, id).length),
+      ...choiceAbout(giftsOfPerson(currentJournal().timeline, id).length),
     });
-    if (!fate) return;
-    setJournalBefore(journal);
-    if (await attempt(removePerson(id, fate))) {
-      showToast({ message: t('people.remove.done') });
-      goBack();
-    } else {
-      setJournalBefore(undefined);
-    }
+    if (!fate || !(await attempt(removePerson(id, fate)))) return false;
+    showToast({ message: t('people.remove.done') });
+    return true;
   };
-
-  return { shownJournal: journalBefore ?? journal, askAndRemove };
 }
