@@ -33,7 +33,7 @@ export default function Touchable({
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       onKeyDown={needsSpaceBar ? pressOnSpace : undefined}
       {...pressable}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
