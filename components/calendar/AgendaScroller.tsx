@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import ListCell from '@/components/ListCell';
+import LongList from '@/components/LongList';
 import { type AgendaLine, keyOfLine } from '@/rules/agenda/agendaLines';
 
 /** About a heading and one card. */
@@ -33,13 +33,12 @@ export default function AgendaScroller({ month, lines, renderLine, choice }: Age
   }, [choice, isLaidOut, isMotionReduced]);
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={lines}
       keyExtractor={keyOfLine}
       getItemType={(line) => line.type}
       renderItem={({ item }) => renderLine(item)}
-      CellRendererComponent={ListCell}
       ListHeaderComponent={month}
       // A day's items push Upcoming down, and leave the month where it is.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,11 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ADD_BUTTON_CLEARANCE } from '@/components/AddButton';
 import AppText from '@/components/AppText';
-import ListCell from '@/components/ListCell';
+import LongList from '@/components/LongList';
 import useDateWords from '@/hooks/useDateWords';
 import type { GiftView } from '@/hooks/useGiftBrowsing';
 import { GRID_COLUMNS, type GridRow, gridRowsOf } from '@/rules/giftGrid';
@@ -36,13 +36,10 @@ export default function GiftGrid({ gifts, journal, view, header }: GiftGridProps
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={gridRowsOf(gifts)}
       getItemType={kindOf}
-      // Each row drawn ahead is drawn again for every keystroke of a search.
-      drawDistance={size}
-      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       // A browser takes any scroll for a drag, and would drop the search field's focus.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { ADD_BUTTON_CLEARANCE } from '@/components/AddButton';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
-import ListCell from '@/components/ListCell';
+import LongList from '@/components/LongList';
 import RemindersOffBanner from '@/components/reminders/RemindersOffBanner';
 import SearchField from '@/components/SearchField';
 import usePeopleList from '@/hooks/usePeopleList';
@@ -45,7 +45,7 @@ export default function PeopleList({ journal }: { journal: Journal }) {
           <Button look="outlined" label={t('people.noMatch.reset')} onPress={showEveryone} />
         </EmptyState>
       ) : (
-        <FlashList
+        <LongList
           ref={list}
           data={people}
           keyExtractor={(person) => person.id}
@@ -64,7 +64,6 @@ export default function PeopleList({ journal }: { journal: Journal }) {
               </AppText>
             </View>
           }
-          CellRendererComponent={ListCell}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           // A browser takes any scroll for a drag, also the one that a new search causes.

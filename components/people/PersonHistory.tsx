@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import GiftCard from '@/components/gifts/GiftCard';
-import ListCell from '@/components/ListCell';
+import LongList from '@/components/LongList';
 import { giftsOfPerson, historyRowsOf } from '@/rules/people/history';
 import { space } from '@/theme/measures';
 import type { Journal } from '@/types/journal';
@@ -21,7 +20,7 @@ interface PersonHistoryProps {
 export default function PersonHistory({ journal, personId, header }: PersonHistoryProps) {
   const { currency } = journal.settings;
   return (
-    <FlashList
+    <LongList
       data={historyRowsOf(giftsOfPerson(journal.timeline, personId), currency)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
@@ -44,7 +43,6 @@ export default function PersonHistory({ journal, personId, header }: PersonHisto
         )
       }
       ListHeaderComponent={header}
-      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />

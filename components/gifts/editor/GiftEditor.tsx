@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputInstance } from 'react-native';
@@ -39,6 +39,8 @@ export default function GiftEditor({ start, isResumed = false }: GiftEditorProps
   // Quick choices come from the journal as it was, so that none moves under the thumb in a batch.
   const [journalAtStart] = useState(currentJournal);
   const [isTypingAmount, setTypingAmount] = useState(false);
+  // The fields below the first screenful follow a frame later, so the editor opens sooner.
+  const hasOpened = useDeferredValue(true, false);
   const personInput = useRef<TextInputInstance>(null);
   const amountInput = useRef<TextInputInstance>(null);
 
@@ -83,16 +85,20 @@ export default function GiftEditor({ start, isResumed = false }: GiftEditorProps
           onFocusChange={setTypingAmount}
           onEnter={finishAmount}
         />
-        <DateField />
-        <ShopField recent={recent.shops} />
-        <ThankYouFields wasSent={original?.thankYouState === 'sent'} />
-        <ReminderFields />
-        <LimitedTextField
-          name="notes"
-          multiline
-          label={t('editor.notes')}
-          limit={TEXT_LIMITS.notes}
-        />
+        {hasOpened && (
+          <>
+            <DateField />
+            <ShopField recent={recent.shops} />
+            <ThankYouFields wasSent={original?.thankYouState === 'sent'} />
+            <ReminderFields />
+            <LimitedTextField
+              name="notes"
+              multiline
+              label={t('editor.notes')}
+              limit={TEXT_LIMITS.notes}
+            />
+          </>
+        )}
       </FormFrame>
     </FormProvider>
   );
