@@ -33,7 +33,10 @@ export default function useDraftKeeping(
         if (timer.current === undefined) timer.current = setTimeout(catchUp, MOST_UNKEPT_MS);
       },
     });
-    const leavingApp = AppState.addEventListener('change', () => catchUp());
+    // Only what is waiting: the draft of a blank form, kept for the photo picker, has to stay.
+    const leavingApp = AppState.addEventListener('change', () => {
+      if (timer.current !== undefined) catchUp();
+    });
     return () => {
       stopWatching();
       leavingApp.remove();

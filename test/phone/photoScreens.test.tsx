@@ -24,6 +24,9 @@ const findButton = (name) => screen.findByRole('button', { name });
 const press = async (name) => fireEvent.press(await findButton(name));
 const openEditor = () => renderApp({ url: '/gift/new', journal: aJournal() });
 
+const moveAppTo = (state) =>
+  act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+
 const aChoice = () => ({
   canceled: false,
   assets: [
@@ -67,10 +70,12 @@ test('a library photo is saved with its day, and leaves nothing in the cache', a
 
 test('a choice that outlived the app joins its draft', async () => {
   launchImageLibraryAsync.mockReturnValue(new Promise(() => {}));
+  AppState.addEventListener.mockClear();
   await openEditor();
   await press('Choose photos');
   await press('Choose photos');
   await waitFor(() => expect(launchImageLibraryAsync).toHaveBeenCalledTimes(1));
+  await moveAppTo('background');
   // A killed app tidies nothing up, so what was on disk at that moment is put back.
   const [draft] = await readDrafts();
   await screen.unmount();
@@ -127,7 +132,7 @@ test('a denied camera links to system settings, and starts on coming back allowe
   await press('Open system settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   phoneCamera.isAllowed = true;
-  await act(() => AppState.addEventListener.mock.calls.forEach(([, tell]) => tell('active')));
+  await moveAppTo('active');
   expect(await findButton('Shutter')).toBeOnTheScreen();
   expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
 });
