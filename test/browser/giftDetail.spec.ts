@@ -111,3 +111,17 @@ for (const [what, url, words] of [
     await expect(heading(page, 'No gifts yet')).toBeVisible();
   });
 }
+
+test('the second half of a double tap on Save does not press what lay beneath it', async ({
+  page,
+}) => {
+  await openApp(page, withReceived);
+  await button(page, 'Edit').click();
+  await button(page, 'Save').click();
+  await button(page, 'Mark thank-you sent').hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await button(page, 'Edit').click();
+  await expect(field(page, 'Thank-you due')).toHaveValue('2026-11-21');
+  expect((await storedJournal(page)).timeline[0].thankYouState).toBe('pending');
+});
