@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Card from '@/components/Card';
 import useDateWords from '@/hooks/useDateWords';
 import useLeadTimeWords from '@/hooks/useLeadTimeWords';
+import { thankYouDueOf } from '@/rules/entry/followingTheDate';
 import { occasionIcons } from '@/theme/icons';
 import { space } from '@/theme/measures';
 import type { Gift } from '@/types/gift';
@@ -58,7 +59,7 @@ export default function GiftFacts({ gift, journal }: GiftFactsProps) {
           label={t('gifts.thankYou.label')}
           tone={gift.thankYouState === 'pending' ? 'warning' : 'text'}
           value={t(`gifts.thankYou.state.${gift.thankYouState}`, {
-            date: dates.day(gift.thankYouDue ?? gift.date),
+            date: dates.day(thankYouDueOf(gift)),
           })}
         />
       )}

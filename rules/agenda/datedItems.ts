@@ -1,4 +1,4 @@
-import { dayToAnswer } from '@/rules/entry/followingTheDate';
+import { thankYouDueOf } from '@/rules/entry/followingTheDate';
 import { giftsBetween } from '@/rules/timeline';
 import type { Gift } from '@/types/gift';
 import type { Journal } from '@/types/journal';
@@ -43,9 +43,7 @@ const tasksInShard = memoizeWeakly((shard: Shard<Gift>) => {
   shard.forEach((source) => {
     if (source.status === 'planned') tasks.push({ kind: 'plan', day: source.date, source });
     if (source.thankYouState === 'pending' && source.direction === 'received') {
-      // An imported thank-you may have no due day. It counts as entered on its gift's day.
-      const day = source.thankYouDue ?? dayToAnswer(source.date, source.date);
-      tasks.push({ kind: 'thankYou', day, source });
+      tasks.push({ kind: 'thankYou', day: thankYouDueOf(source), source });
     }
   });
   return tasks;

@@ -5,6 +5,8 @@ import type { Journal } from '@/types/journal';
 import type { Label, LabelChoice } from '@/types/label';
 import type { Person } from '@/types/person';
 
+import { thankYouDueOf } from './followingTheDate';
+
 const USUAL_REMINDER_DAYS = 3;
 
 type EntryStart = Pick<GiftEntry, 'giftId' | 'direction' | 'date' | 'currency'> &
@@ -56,7 +58,7 @@ export const entryOfGift = (journal: Journal, gift: Gift) =>
     hasReminder: gift.reminderDaysBefore !== undefined,
     reminderDaysBefore: gift.reminderDaysBefore ?? USUAL_REMINDER_DAYS,
     thankYouState: gift.thankYouState,
-    chosenThankYouDue: gift.thankYouDue ?? null,
+    chosenThankYouDue: gift.thankYouState === 'none' ? null : thankYouDueOf(gift),
     returnForId: gift.returnForId ?? null,
   });
 

@@ -125,3 +125,14 @@ test('the second half of a double tap on Save does not press what lay beneath it
   await expect(field(page, 'Thank-you due')).toHaveValue('2026-11-21');
   expect((await storedJournal(page)).timeline[0].thankYouState).toBe('pending');
 });
+
+test('an imported thank-you with no due day is due on the same day on every screen', async ({
+  page,
+}) => {
+  const gift = aGift({ direction: 'received', date: '2026-11-12', thankYouState: 'pending' });
+  await openApp(page, { journal: aJournal({ gifts: [gift] }), url: '/calendar' });
+  await page.getByRole('button', { name: 'Due · Thu, Nov 19, 2026' }).click();
+  await expect(page.getByText('Due Nov 19, 2026')).toBeVisible();
+  await button(page, 'Edit').click();
+  await expect(field(page, 'Thank-you due')).toHaveValue('2026-11-19');
+});
