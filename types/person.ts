@@ -1,10 +1,8 @@
 import { z } from 'zod';
 
-import { daysInMonth } from '@/utils/days';
+import { ANY_LEAP_YEAR, daysInMonth } from '@/utils/days';
 
 import { idSchema, instantSchema, limitedText, requiredText, TEXT_LIMITS } from './fields';
-
-const ANY_LEAP_YEAR = 2000;
 
 export const birthdaySchema = z.object({
   birthdayPrecision: z.enum(['none', 'full', 'monthDay', 'month']),

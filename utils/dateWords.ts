@@ -1,6 +1,5 @@
-import { dayOf, type YearMonth } from './days';
+import { ANY_LEAP_YEAR, dayOf, type YearMonth } from './days';
 
-const ANY_LEAP_YEAR = 2000;
 const FIRST_SUNDAY = 2;
 
 function wordsIn(language: string) {

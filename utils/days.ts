@@ -7,6 +7,9 @@ export type Day = string;
 /** A calendar month as `YYYY-MM`. */
 export type YearMonth = string;
 
+/** Stands in where a day has no year, so that 29 February exists. */
+export const ANY_LEAP_YEAR = 2000;
+
 const DAY_MS = 86_400_000;
 
 const padded = (value: number, width: number) => String(value).padStart(width, '0');

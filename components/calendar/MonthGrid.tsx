@@ -8,6 +8,7 @@ import useToday from '@/hooks/useToday';
 import { type DatedItem, ITEM_KINDS } from '@/rules/agenda/datedItems';
 import { fixedColors } from '@/theme/colors';
 import { type Day, dayOf, daysInMonth, monthOf, type YearMonth, yearOf } from '@/utils/days';
+import numbersFrom from '@/utils/numbersFrom';
 
 import DayCell from './DayCell';
 import { kindLooks } from './kindLooks';
@@ -17,7 +18,7 @@ import WeekdayRow from './WeekdayRow';
 const THEME = { calendarBackground: fixedColors.clear, weekVerticalMargin: 0 };
 
 const daysOf = (year: number, month: number) =>
-  Array.from({ length: daysInMonth(year, month) }, (_, index) => dayOf(year, month, index + 1));
+  numbersFrom(1, daysInMonth(year, month)).map((day) => dayOf(year, month, day));
 
 interface MonthGridProps {
   month: YearMonth;

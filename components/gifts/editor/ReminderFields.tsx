@@ -11,8 +11,9 @@ import useLeadTimeWords from '@/hooks/useLeadTimeWords';
 import { requestReminderPermission } from '@/stores/reminderPermission';
 import { space } from '@/theme/measures';
 import { MAX_REMINDER_DAYS } from '@/types/gift';
+import numbersFrom from '@/utils/numbersFrom';
 
-const LEAD_TIMES = Array.from({ length: MAX_REMINDER_DAYS + 1 }, (_unused, days) => days);
+const LEAD_TIMES = numbersFrom(0, MAX_REMINDER_DAYS);
 
 export default function ReminderFields() {
   const { t } = useTranslation();
