@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { usePalette } from '@/contexts/AppearanceContext';
+import { useToneStyles } from '@/contexts/AppearanceContext';
 import type { Tone } from '@/theme/colors';
 import { typeScale } from '@/theme/measures';
 
@@ -22,7 +22,7 @@ export default function AppText({
   style,
   ...text
 }: AppTextProps) {
-  const palette = usePalette();
+  const { ink } = useToneStyles();
   return (
     <Text
       {...(level && { role: 'heading', 'aria-level': level })}
@@ -31,7 +31,7 @@ export default function AppText({
         styles[variant],
         strong && styles.strong,
         centered && styles.centered,
-        { color: palette[tone] },
+        ink[tone],
         style,
       ]}
     />

@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { usePalette } from '@/contexts/AppearanceContext';
-import { tintOf, type Tone } from '@/theme/colors';
+import { useToneStyles } from '@/contexts/AppearanceContext';
+import type { Tone } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
 import { radius, space } from '@/theme/measures';
 
 import AppText from './AppText';
 import Icon from './Icon';
 
-interface BadgeProps {
+interface BadgeProps extends Pick<ViewProps, 'style'> {
   label: string;
   tone?: Tone;
   icon?: IconName;
@@ -16,10 +16,10 @@ interface BadgeProps {
   isFixedSize?: boolean;
 }
 
-export default function Badge({ label, tone = 'muted', icon, isFixedSize }: BadgeProps) {
-  const palette = usePalette();
+export default function Badge({ label, tone = 'muted', icon, isFixedSize, style }: BadgeProps) {
+  const { tint } = useToneStyles();
   return (
-    <View style={[styles.badge, { backgroundColor: tintOf(palette, tone) }]}>
+    <View style={[styles.badge, tint[tone], style]}>
       {icon && <Icon name={icon} size={11} tone={tone} />}
       <AppText
         variant="caption"

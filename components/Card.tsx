@@ -1,12 +1,12 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { usePalette } from '@/contexts/AppearanceContext';
+import { useToneStyles } from '@/contexts/AppearanceContext';
 import { shadows } from '@/theme/colors';
 import { radius, space } from '@/theme/measures';
 
 export default function Card({ style, ...view }: ViewProps) {
-  const palette = usePalette();
-  return <View {...view} style={[styles.card, { backgroundColor: palette.surface }, style]} />;
+  const { fill } = useToneStyles();
+  return <View {...view} style={[styles.card, fill.surface, style]} />;
 }
 
 const styles = StyleSheet.create({

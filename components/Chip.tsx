@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { usePalette } from '@/contexts/AppearanceContext';
+import { useToneStyles } from '@/contexts/AppearanceContext';
 import type { IconName } from '@/theme/icons';
 import { radius, space, TOUCH_TARGET } from '@/theme/measures';
 
@@ -23,7 +23,7 @@ interface ChipProps {
 }
 
 export default function Chip({ label, onPress, role = 'button', selected, icon, grow }: ChipProps) {
-  const palette = usePalette();
+  const { fill, edge } = useToneStyles();
   const { fontScale } = useWindowDimensions();
   return (
     <Touchable
@@ -37,9 +37,8 @@ export default function Chip({ label, onPress, role = 'button', selected, icon, 
         style={[
           styles.chip,
           grow && styles.narrow,
-          selected
-            ? { backgroundColor: palette.primary, borderColor: palette.primary }
-            : { backgroundColor: palette.surface, borderColor: palette.outline },
+          selected ? fill.primary : fill.surface,
+          selected ? edge.primary : edge.outline,
         ]}
       >
         {icon && <Icon name={icon} size={14} tone={selected ? 'onFill' : 'muted'} />}

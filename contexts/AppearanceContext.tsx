@@ -3,6 +3,7 @@ import { useColorScheme } from 'react-native';
 
 import { useJournalStore } from '@/stores/journalStore';
 import { palettes } from '@/theme/colors';
+import toneStyles from '@/theme/toneStyles';
 
 type Scheme = keyof typeof palettes;
 
@@ -21,3 +22,5 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
 export const useScheme = () => use(SchemeContext);
 
 export const usePalette = () => palettes[use(SchemeContext)];
+
+export const useToneStyles = () => toneStyles[use(SchemeContext)];

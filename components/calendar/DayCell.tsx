@@ -3,9 +3,9 @@ import type { CalendarProps, DateData } from 'react-native-calendars';
 
 import AppText from '@/components/AppText';
 import Touchable from '@/components/Touchable';
-import { usePalette } from '@/contexts/AppearanceContext';
+import { useToneStyles } from '@/contexts/AppearanceContext';
 import { ITEM_KINDS } from '@/rules/agenda/datedItems';
-import { fixedColors, tintOf } from '@/theme/colors';
+import { fixedColors } from '@/theme/colors';
 import { radius, TOUCH_TARGET } from '@/theme/measures';
 
 import KindDot from './KindDot';
@@ -15,8 +15,13 @@ interface DayCellProps extends Pick<CalendarProps, 'marking' | 'onPress'> {
 }
 
 export default function DayCell({ date, marking = {}, onPress }: DayCellProps) {
-  const palette = usePalette();
+  const { fill, edge, tint } = useToneStyles();
   const { selected = false, today, dots = [], accessibilityLabel } = marking;
+  const number = (
+    <AppText tone={today ? 'onFill' : 'text'} strong={selected || today} maxFontSizeMultiplier={2}>
+      {date?.day}
+    </AppText>
+  );
   return (
     <Touchable
       role="button"
@@ -25,20 +30,9 @@ export default function DayCell({ date, marking = {}, onPress }: DayCellProps) {
       accessibilityState={{ selected }}
       aria-pressed={selected}
       onPress={() => onPress?.(date)}
-      style={[
-        styles.cell,
-        selected && { borderColor: palette.primary, backgroundColor: tintOf(palette, 'primary') },
-      ]}
+      style={[styles.cell, selected && [edge.primary, tint.primary]]}
     >
-      <View style={[styles.number, today && { backgroundColor: palette.primary }]}>
-        <AppText
-          tone={today ? 'onFill' : 'text'}
-          strong={selected || today}
-          maxFontSizeMultiplier={2}
-        >
-          {date?.day}
-        </AppText>
-      </View>
+      {today ? <View style={[styles.today, fill.primary]}>{number}</View> : number}
       <View style={styles.dots}>
         {ITEM_KINDS.filter((kind) => dots.some(({ key }) => key === kind)).map((kind) => (
           <KindDot key={kind} kind={kind} />
@@ -59,6 +53,6 @@ const styles = StyleSheet.create({
     borderColor: fixedColors.clear,
     borderRadius: radius.control,
   },
-  number: { minWidth: 30, alignItems: 'center', borderRadius: radius.card },
+  today: { minWidth: 30, alignItems: 'center', borderRadius: radius.card },
   dots: { height: 8, flexDirection: 'row', gap: 2 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@/contexts/AppearanceContext';
+import { useToneStyles } from '@/contexts/AppearanceContext';
 import type { ItemKind } from '@/rules/agenda/datedItems';
 import { fixedColors } from '@/theme/colors';
 import { radius } from '@/theme/measures';
@@ -9,10 +9,9 @@ import { kindLooks } from './kindLooks';
 
 /** Each kind has a shape of its own, for those who cannot tell the colours apart. */
 export default function KindDot({ kind }: { kind: ItemKind }) {
-  const color = usePalette()[kindLooks[kind].tone];
-  return (
-    <View style={[styles.dot, { backgroundColor: color, borderColor: color }, styles[kind]]} />
-  );
+  const { fill, edge } = useToneStyles();
+  const { tone } = kindLooks[kind];
+  return <View style={[styles.dot, fill[tone], edge[tone], styles[kind]]} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,10 +3,9 @@ import { useRef } from 'react';
 import { Dimensions, type HostInstance, StyleSheet, View } from 'react-native';
 
 import Icon from '@/components/Icon';
-import { usePalette } from '@/contexts/AppearanceContext';
+import { useToneStyles } from '@/contexts/AppearanceContext';
 import usePictureLink from '@/hooks/usePictureLink';
 import { linkThumbnail } from '@/services/photos/thumbnailService';
-import { tintOf } from '@/theme/colors';
 import type { StoredPicture } from '@/types/photo';
 
 interface PhotoThumbnailProps {
@@ -20,17 +19,13 @@ function isInWindow(view: HostInstance | null): boolean {
 
 /** Decoration that fills its parent: the control around it carries the name. */
 export default function PhotoThumbnail({ photo }: PhotoThumbnailProps) {
-  const palette = usePalette();
+  const { tint } = useToneStyles();
   const frame = useRef<HostInstance>(null);
   const { uri, isMissing, reportDamage } = usePictureLink(photo.filePath, (onlooker) =>
     linkThumbnail(photo, { ...onlooker, isOnScreen: () => isInWindow(frame.current) }),
   );
   return (
-    <View
-      ref={frame}
-      aria-hidden
-      style={[styles.frame, { backgroundColor: tintOf(palette, 'muted') }]}
-    >
+    <View ref={frame} aria-hidden style={[styles.frame, tint.muted]}>
       {isMissing && <Icon name="picture-o" size={22} />}
       {uri ? (
         <Image
