@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findGifts, searchEntryOf } from '@/rules/search/findGifts';
+import { findGifts, searchEntriesOf, searchEntryOf } from '@/rules/search/findGifts';
 import indexInSlices from '@/services/search/indexInSlices';
 import type { Gift, Occasion } from '@/types/gift';
 import type { Journal } from '@/types/journal';
@@ -18,7 +18,10 @@ export default function useGiftSearch(
   const { people, labels } = journal;
   const pinyinKeys = usePeopleIndex(people, query);
 
-  useEffect(() => indexInSlices(journal.gifts, searchEntryOf), [journal.gifts]);
+  useEffect(
+    () => indexInSlices(journal.gifts, searchEntryOf, () => searchEntriesOf(gifts)),
+    [journal.gifts, gifts],
+  );
 
   return useMemo(() => {
     const occasionName = (occasion: Occasion) => t(`gifts.occasion.${occasion}`);

@@ -8,12 +8,14 @@ import EmptyState from '@/components/EmptyState';
 import DraftOffers from '@/components/gifts/DraftOffers';
 import GiftBrowser from '@/components/gifts/GiftBrowser';
 import TabFrame from '@/components/TabFrame';
+import useGroundwork from '@/hooks/useGroundwork';
 import useJournal from '@/hooks/useJournal';
 import { space } from '@/theme/measures';
 
 export default function GiftsRoute() {
   const { t } = useTranslation();
   const journal = useJournal();
+  useGroundwork(journal);
   return (
     <TabFrame title={t('common.tabs.gifts')}>
       {journal.timeline.length > 0 ? (

@@ -1,6 +1,8 @@
 import { Decimal } from 'decimal.js';
 
 import type { Gift } from '@/types/gift';
+import memoizeByText from '@/utils/memoizeByText';
+import memoizeWeakly from '@/utils/memoizeWeakly';
 
 const MOST_OFFERED = 5;
 
@@ -11,8 +13,7 @@ const CUSTOMARY: Partial<Record<string, string[]>> = {
   USD: ['20', '50', '100'],
 };
 
-/** The user's most frequent amounts, made up with customary ones while they are few. Smallest first. */
-export default function quickAmounts(timeline: readonly Gift[], currency: string): string[] {
+function amountsToOffer(timeline: readonly Gift[], currency: string): string[] {
   const timesUsed = new Map<string, number>();
   for (const gift of timeline) {
     if (gift.amount === undefined || gift.currency !== currency) continue;
@@ -26,4 +27,16 @@ export default function quickAmounts(timeline: readonly Gift[], currency: string
   return [...new Set(own.length < customary.length ? [...own, ...customary] : own)]
     .slice(0, MOST_OFFERED)
     .sort((a, b) => new Decimal(a).comparedTo(b));
+}
+
+const amountsByCurrency = memoizeWeakly((timeline: readonly Gift[]) =>
+  memoizeByText((currency) => amountsToOffer(timeline, currency)),
+);
+
+/** The user's most frequent amounts, made up with customary ones while they are few. Smallest first. */
+export default function quickAmounts(
+  timeline: readonly Gift[],
+  currency: string,
+): readonly string[] {
+  return amountsByCurrency(timeline)(currency);
 }

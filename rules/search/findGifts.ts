@@ -1,33 +1,39 @@
 import { type Gift, type Occasion, OCCASIONS } from '@/types/gift';
 import type { JournalTables } from '@/types/journal';
 import type { Label } from '@/types/label';
+import memoizeByText from '@/utils/memoizeByText';
 import memoizeWeakly from '@/utils/memoizeWeakly';
 
 import { amountKeysOf, amountTest } from './amountTest';
 import { personTest } from './findPeople';
 import type { PinyinKeys } from './pinyinKeys';
-import { foldField, foldFields, narrowedBy, type SearchWord, searchWordsOf } from './searchWords';
+import { foldField, narrowedBy, type SearchWord, searchWordsOf } from './searchWords';
 
 export interface GiftSearchScope extends Pick<JournalTables, 'people' | 'labels'> {
   occasionName: (occasion: Occasion) => string;
   pinyinKeys?: PinyinKeys;
 }
 
+// Many gifts have one title or one person. With one copy of each, a search has less memory to read.
+const foldedTitle = memoizeByText(foldField);
+const sharedId = memoizeByText((id) => id);
+
 /** Only a gift's own fields, so that renaming a person or a label leaves every entry good. */
 export const searchEntryOf = memoizeWeakly((gift: Gift) => ({
   gift,
-  text: foldFields(gift.title, gift.notes),
+  title: foldedTitle(gift.title),
+  notes: gift.notes && foldField(gift.notes),
   amountKeys: gift.amount === undefined ? '' : amountKeysOf(gift.amount, gift.currency),
   // Gifts come in many shapes and entries in one, which makes these quicker to read from here.
   currency: gift.currency,
   occasion: gift.occasion,
-  personId: gift.personId,
-  shopLabelId: gift.shopLabelId,
+  personId: gift.personId && sharedId(gift.personId),
+  shopLabelId: gift.shopLabelId && sharedId(gift.shopLabelId),
 }));
 
 type SearchEntry = ReturnType<typeof searchEntryOf>;
 
-const searchEntriesOf = memoizeWeakly((gifts: readonly Gift[]) => gifts.map(searchEntryOf));
+export const searchEntriesOf = memoizeWeakly((gifts: readonly Gift[]) => gifts.map(searchEntryOf));
 
 const foldedLabelOf = memoizeWeakly((label: Label) => foldField(label.name));
 
@@ -61,10 +67,11 @@ function entriesWith(
   );
   return entries.filter(
     (entry) =>
-      word.isInText(entry.text) ||
+      word.isInText(entry.title) ||
       (hasOccasions && occasions.has(entry.occasion)) ||
       (hasPeople && personIds.has(entry.personId)) ||
       (hasLabels && labelIds.has(entry.shopLabelId)) ||
+      (entry.notes && word.isInText(entry.notes)) ||
       isInAmount?.(entry.amountKeys, entry.currency),
   );
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import peopleInOrder from '@/rules/people/peopleInOrder';
+import peopleInOrder, { placerIn } from '@/rules/people/peopleInOrder';
 import { aJournal, aPerson } from '@/test/support/records';
 
 const tableOf = (entries) =>
@@ -30,7 +30,7 @@ test.each([
   expect(namesOf(tableOf(entries), language)).toEqual(names);
 });
 
-test('after any edits the order is that of a fresh sort, and earlier lists are untouched', () => {
+test('after any edits and any placing ahead, every list is that of a fresh sort', () => {
   const { compare } = new Intl.Collator('en');
   const aName = fc.stringMatching(/^[abcABé]{1,3}$/);
   const anEdit = fc.tuple(fc.constantFrom('add', 'rename', 'remove'), aName, fc.nat());
@@ -39,6 +39,10 @@ test('after any edits the order is that of a fresh sort, and earlier lists are u
       const tables = [tableOf(names)];
       for (const [edit, name, pick] of edits) {
         const table = tables.at(-1);
+        tables[pick % tables.length]
+          .all()
+          .slice(pick % 3)
+          .forEach(placerIn('en'));
         const person = peopleInOrder(table, 'en')[pick % table.size];
         if (edit === 'add' || !person) tables.push(table.changed([aPerson({ name })]));
         else if (edit === 'rename') tables.push(table.changed([{ ...person, name }]));
@@ -58,5 +62,14 @@ test('one more person among 2,000 costs a dozen comparisons', () => {
   const comparisons = jest.spyOn(Intl.Collator.prototype, 'compare', 'get');
   expect(namesOf(table.changed([aPerson({ name: 'Abe' })]), 'en')[0]).toBe('Abe');
   expect(comparisons).toHaveBeenCalledTimes(11);
+  comparisons.mockRestore();
+});
+
+test('people who were placed ahead cost no comparison', () => {
+  const table = tableOf(Array.from({ length: 200 }, (_, index) => `Guest ${200 - index}`));
+  table.all().forEach(placerIn('en'));
+  const comparisons = jest.spyOn(Intl.Collator.prototype, 'compare', 'get');
+  expect(namesOf(table, 'en').slice(0, 2)).toEqual(['Guest 1', 'Guest 2']);
+  expect(comparisons).not.toHaveBeenCalled();
   comparisons.mockRestore();
 });
