@@ -1,15 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import Icon from '@/components/Icon';
-import { usePalette } from '@/contexts/AppearanceContext';
+import { useToneStyles } from '@/contexts/AppearanceContext';
 import { directionIcons } from '@/theme/icons';
 import { radius } from '@/theme/measures';
 import type { Direction } from '@/types/gift';
 
-export default function DirectionMark({ direction }: { direction: Direction }) {
-  const palette = usePalette();
+export const MARK_SIZE = 22;
+
+interface DirectionMarkProps extends Pick<ViewProps, 'style'> {
+  direction: Direction;
+}
+
+export default function DirectionMark({ direction, style }: DirectionMarkProps) {
+  const { fill } = useToneStyles();
   return (
-    <View style={[styles.disc, { backgroundColor: palette[direction] }]}>
+    <View style={[styles.disc, fill[direction], style]}>
       <Icon name={directionIcons[direction]} size={11} tone="onFill" />
     </View>
   );
@@ -17,8 +23,8 @@ export default function DirectionMark({ direction }: { direction: Direction }) {
 
 const styles = StyleSheet.create({
   disc: {
-    width: 22,
-    height: 22,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
     borderRadius: radius.round,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
@@ -27,15 +26,14 @@ interface GiftCardProps {
 }
 
 export default function GiftCard({ gift, journal, onPress, showsPerson }: GiftCardProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const dates = useDateWords();
-  const describe = useGiftWords();
+  const words = useGiftWords();
   const person = journal.people.get(gift.personId);
   const cover = journal.photos.get(gift.photoIds[0]);
   const isPlan = gift.status === 'planned';
   return (
-    <Touchable role="button" aria-label={describe(gift, person)} onPress={onPress}>
+    <Touchable role="button" aria-label={words.describe(gift, person)} onPress={onPress}>
       <Card style={styles.card}>
         <View style={[styles.picture, { backgroundColor: tintOf(palette, gift.direction) }]}>
           {cover ? (
@@ -47,13 +45,13 @@ export default function GiftCard({ gift, journal, onPress, showsPerson }: GiftCa
         <View style={styles.words}>
           <View style={styles.about}>
             <AppText strong numberOfLines={2}>
-              {showsPerson ? (person?.name ?? t('gifts.noPerson')) : gift.title}
+              {showsPerson ? words.nameOf(person) : gift.title}
             </AppText>
             <BadgeRow>
               <AppText variant="secondary" tone="muted" numberOfLines={1}>
                 {showsPerson ? gift.title : dates.day(gift.date)}
               </AppText>
-              {isPlan && <Badge label={t('gifts.status.planned')} tone="warning" />}
+              {isPlan && <Badge label={words.planned} tone="warning" />}
             </BadgeRow>
           </View>
           {gift.amount !== undefined && (

@@ -8,6 +8,8 @@ import AppText from '@/components/AppText';
 import LongList from '@/components/LongList';
 import useDateWords from '@/hooks/useDateWords';
 import type { GiftView } from '@/hooks/useGiftBrowsing';
+import useGiftWords from '@/hooks/useGiftWords';
+import useHasSettled from '@/hooks/useHasSettled';
 import { GRID_COLUMNS, type GridRow, gridRowsOf } from '@/rules/giftGrid';
 import { COLUMN_WIDTH, space } from '@/theme/measures';
 import type { Gift } from '@/types/gift';
@@ -23,12 +25,24 @@ interface GiftGridProps {
   header: ReactElement;
 }
 
+/** Heights at the usual text size: the bars, filters and headings, and then a tile's name. */
+const LEAST_BESIDE_TILES = 270;
+const LEAST_BELOW_TILE = 32;
+
 const kindOf = (row: GridRow) => typeof row;
 
 export default function GiftGrid({ gifts, journal, view, header }: GiftGridProps) {
   const dates = useDateWords();
-  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  const words = useGiftWords();
+  const window = useWindowDimensions();
+  const hasSettled = useHasSettled(view);
+  const width = Math.min(window.width, COLUMN_WIDTH);
   const size = (width - 2 * space.edge - (GRID_COLUMNS - 1) * space.gap) / GRID_COLUMNS;
+  const screenful =
+    GRID_COLUMNS *
+    Math.ceil(Math.max(1, (window.height - LEAST_BESIDE_TILES) / (size + LEAST_BELOW_TILE)));
+  // What is in sight is drawn first, so that a key or a filter answers as soon in any journal.
+  const listed = hasSettled ? gifts : gifts.slice(0, screenful);
   const { people, photos } = journal;
 
   const list = useRef<FlashListRef<GridRow>>(null);
@@ -38,7 +52,7 @@ export default function GiftGrid({ gifts, journal, view, header }: GiftGridProps
   return (
     <LongList
       ref={list}
-      data={gridRowsOf(gifts)}
+      data={gridRowsOf(listed)}
       getItemType={kindOf}
       maintainVisibleContentPosition={{ disabled: true }}
       // A browser takes any scroll for a drag, and would drop the search field's focus.
@@ -59,6 +73,7 @@ export default function GiftGrid({ gifts, journal, view, header }: GiftGridProps
                 key={column}
                 gift={gift}
                 person={people.get(gift.personId)}
+                words={words}
                 cover={photos.get(gift.photoIds[0])}
                 size={size}
               />

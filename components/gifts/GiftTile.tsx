@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import PhotoThumbnail from '@/components/photos/PhotoThumbnail';
 import Touchable from '@/components/Touchable';
-import { usePalette } from '@/contexts/AppearanceContext';
-import useGiftWords from '@/hooks/useGiftWords';
-import { tintOf } from '@/theme/colors';
+import { useToneStyles } from '@/contexts/AppearanceContext';
+import type { GiftWords } from '@/hooks/useGiftWords';
 import { radius, space } from '@/theme/measures';
 import type { Gift } from '@/types/gift';
 import type { Person } from '@/types/person';
@@ -20,33 +18,45 @@ interface GiftTileProps {
   gift: Gift;
   person: Person | undefined;
   cover: Photo | undefined;
+  words: GiftWords;
   size: number;
 }
 
-export default function GiftTile({ gift, person, cover, size }: GiftTileProps) {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  const describe = useGiftWords();
+export default function GiftTile({ gift, person, cover, words, size }: GiftTileProps) {
+  const { tint } = useToneStyles();
   return (
     <Touchable
       role="button"
-      aria-label={describe(gift, person)}
+      aria-label={words.describe(gift, person)}
       onPress={() => router.navigate(`/gift/${gift.id}`)}
       style={{ width: size }}
     >
       <View
-        style={[styles.square, { height: size, backgroundColor: tintOf(palette, gift.direction) }]}
+        style={[
+          styles.square,
+          gift.status === 'planned' && styles.aboveBadge,
+          tint[gift.direction],
+        ]}
       >
         {cover ? <PhotoThumbnail photo={cover} /> : <TileFace gift={gift} size={size} />}
-        <TileMarks gift={gift} />
+        <TileMarks gift={gift} words={words} />
       </View>
       <AppText variant="label" tone={person ? 'text' : 'muted'} numberOfLines={1}>
-        {person?.name ?? t('gifts.noPerson')}
+        {words.nameOf(person)}
       </AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  square: { marginBottom: space.tight, borderRadius: radius.tile, overflow: 'hidden' },
+  square: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    marginBottom: space.tight,
+    padding: space.tight,
+    borderRadius: radius.tile,
+    overflow: 'hidden',
+  },
+  aboveBadge: { paddingBottom: 26 },
 });

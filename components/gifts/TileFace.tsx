@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
@@ -29,7 +29,7 @@ export default function TileFace({ gift, size }: TileFaceProps) {
   const titleSize = Math.max(12, 14 * scale);
   const isPlan = gift.status === 'planned';
   return (
-    <View style={[styles.face, isPlan && styles.aboveBadge]}>
+    <>
       <Icon
         name={occasionIcons[gift.occasion ?? 'other']}
         size={24 * scale}
@@ -58,13 +58,11 @@ export default function TileFace({ gift, size }: TileFaceProps) {
           <Text style={styles.code}>{(isCodeBelow ? '\n' : ' ') + gift.currency}</Text>
         </AppText>
       ) : null}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  face: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly', padding: space.tight },
-  aboveBadge: { paddingBottom: 26 },
   words: { alignSelf: 'stretch', flexShrink: 0 },
   code: { fontSize: 11, fontWeight: '400' },
 });

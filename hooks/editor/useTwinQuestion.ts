@@ -10,7 +10,7 @@ import type { GiftEntry } from '@/types/giftEntry';
 export default function useTwinQuestion() {
   const { t } = useTranslation();
   const ask = useAsk();
-  const describe = useGiftWords();
+  const { describe } = useGiftWords();
   return async (entry: GiftEntry): Promise<GiftEntry | undefined> => {
     const journal = currentJournal();
     const twin = earlierTwin(journal, entry);

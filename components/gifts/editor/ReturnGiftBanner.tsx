@@ -7,7 +7,7 @@ import { useJournalStore } from '@/stores/journalStore';
 
 export default function ReturnGiftBanner() {
   const { t } = useTranslation();
-  const describe = useGiftWords();
+  const { describe } = useGiftWords();
   const [returnForId] = useEntryField('returnForId');
   const [direction] = useEntryField('direction');
   const answered = useJournalStore(({ journal }) => journal.gifts.get(returnForId ?? undefined));
