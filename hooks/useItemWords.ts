@@ -8,6 +8,8 @@ import { monthOf, shiftDay } from '@/utils/days';
 import useDateWords from './useDateWords';
 import useToday from './useToday';
 
+const NEAR_DAYS = ['today', 'tomorrow'] as const;
+
 const dotted = (...parts: (string | undefined)[]) => parts.filter(Boolean).join(' · ');
 
 /** The three lines that stand for an item in a list. */
@@ -15,8 +17,8 @@ export default function useItemWords(item: DatedItem, people: Journal['people'])
   const { t } = useTranslation();
   const dates = useDateWords();
   const today = useToday();
-  const nearDays = { [today]: t('calendar.today'), [shiftDay(today, 1)]: t('calendar.tomorrow') };
-  const day = nearDays[item.day] ?? dates.dayWithWeekday(item.day);
+  const nearDay = NEAR_DAYS.find((_, daysAhead) => item.day === shiftDay(today, daysAhead));
+  const day = nearDay ? t(`calendar.${nearDay}`) : dates.dayWithWeekday(item.day);
 
   if (item.kind === 'birthday') {
     const age = ageOn(item);

@@ -25,12 +25,12 @@ export default function CalendarRoute() {
   const journal = useJournal();
   const today = useToday();
   const [isOverdueOpen, setOverdueOpen] = useState(true);
+  const { month, choice, showMonth, chooseDay } = useCalendarPlace();
   const upcoming = upcomingLines(
     overdueItems(journal.gifts, today),
     comingItems(journal, today),
     isOverdueOpen,
   );
-  const { month, choice, showMonth, chooseDay } = useCalendarPlace();
   const items = itemsByDay(journal, month);
 
   return (

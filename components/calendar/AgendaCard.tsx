@@ -30,12 +30,13 @@ export default function AgendaCard({ item, people, isOverdue }: AgendaCardProps)
   const { title, detail, when } = useItemWords(item, people);
   const { kind, source } = item;
   const { icon, tone } = kindLooks[kind];
+  const separator = t('common.listSeparator');
 
   return (
     <Card style={styles.card}>
       <Touchable
         role="button"
-        aria-label={[title, detail, when].join(', ')}
+        aria-label={[title, detail, when].join(separator)}
         onPress={() =>
           router.push(kind === 'birthday' ? `/person/${source.id}` : `/gift/${source.id}`)
         }
@@ -59,14 +60,14 @@ export default function AgendaCard({ item, people, isOverdue }: AgendaCardProps)
       {kind === 'plan' && (
         <MarkButton
           word={t('calendar.markDone')}
-          label={`${t('gifts.markDone')}, ${title}`}
+          label={t('gifts.markDone') + separator + title}
           onPress={() => markDone(source)}
         />
       )}
       {kind === 'thankYou' && (
         <MarkButton
           word={t('calendar.markSent')}
-          label={`${t('gifts.markSent')}, ${title}`}
+          label={t('gifts.markSent') + separator + title}
           onPress={() => markThankYouSent(source)}
         />
       )}

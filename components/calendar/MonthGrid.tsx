@@ -8,6 +8,7 @@ import useToday from '@/hooks/useToday';
 import { type DatedItem, ITEM_KINDS } from '@/rules/agenda/datedItems';
 import { fixedColors } from '@/theme/colors';
 import { type Day, dayOf, daysInMonth, monthOf, type YearMonth, yearOf } from '@/utils/days';
+import memoizeByText from '@/utils/memoizeByText';
 import numbersFrom from '@/utils/numbersFrom';
 
 import DayCell from './DayCell';
@@ -34,11 +35,21 @@ export default function MonthGrid({ month, items, chosenDay, onPressDay }: Month
   const today = useToday();
   const firstDay = useFirstWeekday();
 
+  const separator = t('common.listSeparator');
+  // Most days have the same few tallies.
+  const tallyWords = ITEM_KINDS.map((kind) => ({
+    kind,
+    wordsFor: memoizeByText((count) => t(`calendar.tally.${kind}`, { count: Number(count) })),
+  }));
+
   const markingOf = (day: Day): NonNullable<CalendarProps['marking']> => {
-    const tallies = ITEM_KINDS.map((kind) => ({
-      kind,
-      count: items.get(day)?.filter((item) => item.kind === kind).length ?? 0,
-    })).filter(({ count }) => count > 0);
+    const tallies = tallyWords
+      .map(({ kind, wordsFor }) => ({
+        kind,
+        wordsFor,
+        count: items.get(day)?.filter((item) => item.kind === kind).length ?? 0,
+      }))
+      .filter(({ count }) => count > 0);
     return {
       today: day === today,
       selected: day === chosenDay,
@@ -46,8 +57,8 @@ export default function MonthGrid({ month, items, chosenDay, onPressDay }: Month
       accessibilityLabel: [
         dates.dayWithWeekday(day),
         ...(day === today ? [t('calendar.today')] : []),
-        ...tallies.map(({ kind, count }) => t(`calendar.tally.${kind}`, { count })),
-      ].join(', '),
+        ...tallies.map(({ wordsFor, count }) => wordsFor(String(count))),
+      ].join(separator),
     };
   };
   const days = daysOf(yearOf(month), monthOf(month));

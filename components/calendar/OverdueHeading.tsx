@@ -19,7 +19,7 @@ export default function OverdueHeading({ count, isOpen, onPress }: OverdueHeadin
   return (
     <Touchable
       role="button"
-      aria-label={`${t('calendar.overdue')}, ${tally}`}
+      aria-label={t('calendar.overdue') + t('common.listSeparator') + tally}
       aria-expanded={isOpen}
       onPress={onPress}
       style={styles.row}
