@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/measures';
+
+const CHIPS_ACROSS_A_PHONE = 5;
 
 interface ChipRowProps {
   /** Names the group for screen readers. */
@@ -13,9 +15,11 @@ interface ChipRowProps {
 }
 
 export default function ChipRow({ label, role = 'group', scrolls, children }: ChipRowProps) {
+  // Chips beyond the screen's edge follow a frame later, so their screen opens sooner.
+  const mostDrawn = useDeferredValue(Infinity, scrolls ? CHIPS_ACROSS_A_PHONE : undefined);
   const chips = (
     <View role={role} aria-label={label} style={[styles.row, scrolls ? styles.inset : styles.wrap]}>
-      {children}
+      {Children.toArray(children).slice(0, mostDrawn)}
     </View>
   );
   if (!scrolls) return chips;
