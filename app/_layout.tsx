@@ -16,6 +16,15 @@ export { default as ErrorBoundary } from '@/components/CrashScreen';
 /** A screen opened by a link has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+const LIKELY_SCREENS = [
+  () => import('./gift/new'),
+  () => import('./gift/[id]/index'),
+  () => import('./(tabs)/people'),
+  () => import('./person/[id]/index'),
+  () => import('./(tabs)/calendar'),
+  () => import('./(tabs)/charts'),
+];
+
 export default function RootLayout() {
   return (
     <GestureHandlerRootView>
@@ -29,7 +38,7 @@ export default function RootLayout() {
                     <ScreenStack />
                   </NavigationColors>
                   <ReminderRunner />
-                  <ScreenPreloader />
+                  <ScreenPreloader screens={LIKELY_SCREENS} />
                 </JournalGate>
               </ToastHost>
             </DialogHost>

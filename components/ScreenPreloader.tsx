@@ -1,21 +1,21 @@
 import { useEffect } from 'react';
 
-const PAUSE_MS = 300;
+const FIRST_PAUSE_MS = 300;
+const PAUSE_MS = 100;
 
-/** The parts that bring large libraries with them: forms, dragging, the camera and the calendar. */
-const HEAVY_PARTS = [
-  () => import('@/components/gifts/editor/GiftEditor'),
-  () => import('@/components/calendar/MonthGrid'),
-];
+interface ScreenPreloaderProps {
+  /** The likeliest first. */
+  screens: readonly (() => Promise<unknown>)[];
+}
 
 /** Loads code soon after the start, while the user reads, so that a first tap need not wait for it. */
-export default function ScreenPreloader() {
+export default function ScreenPreloader({ screens }: ScreenPreloaderProps) {
   useEffect(() => {
-    // A part that fails to load here is reported by the screen that needs it.
-    const timers = HEAVY_PARTS.map((load, index) =>
-      setTimeout(() => load().catch(() => {}), (index + 1) * PAUSE_MS),
+    // A screen that fails to load here is reported when it is opened.
+    const timers = screens.map((load, index) =>
+      setTimeout(() => load().catch(() => {}), FIRST_PAUSE_MS + index * PAUSE_MS),
     );
     return () => timers.forEach((timer) => clearTimeout(timer));
-  }, []);
+  }, [screens]);
   return null;
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import AppearanceSwitch from './AppearanceSwitch';
@@ -11,12 +11,15 @@ interface TabFrameProps {
 }
 
 export default function TabFrame({ title, children }: TabFrameProps) {
+  const isFocused = useIsFocused();
+  // A tab that starts out of sight is drawn in the background, where a tap can interrupt it.
+  const isDrawn = useDeferredValue(true, isFocused) || isFocused;
   // A browser would go on painting the tabs that lie behind the chosen one.
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  const isCovered = !isFocused && Platform.OS === 'web';
   return (
     <View style={[styles.tab, isCovered && styles.covered]}>
       <ScreenFrame title={title} actions={<AppearanceSwitch />}>
-        {children}
+        {isDrawn && children}
       </ScreenFrame>
     </View>
   );

@@ -1,4 +1,6 @@
+import { useFocusEffect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +9,7 @@ import Icon from '@/components/Icon';
 import { usePalette } from '@/contexts/AppearanceContext';
 
 const BAR_HEIGHT = 56;
+const READING_PAUSE_MS = 1500;
 
 const TABS = [
   { route: 'index', word: 'gifts', icon: 'gift' },
@@ -20,6 +23,14 @@ export default function TabsLayout() {
   const { t } = useTranslation();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const [hasPaused, setPaused] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => setPaused(true), READING_PAUSE_MS);
+      return () => clearTimeout(timer);
+    }, []),
+  );
+
   return (
     <Tabs
       screenOptions={{
@@ -37,6 +48,8 @@ export default function TabsLayout() {
           name={route}
           options={{
             title: t(`common.tabs.${word}`),
+            // Calendar takes the longest to draw, so that is done ahead, while the user reads.
+            lazy: !(route === 'calendar' && hasPaused),
             // Left to itself, iOS would add English words to the name.
             tabBarAccessibilityLabel: t(`common.tabs.${word}`),
             tabBarIcon: ({ focused }) => (
