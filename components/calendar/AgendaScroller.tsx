@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import LongList from '@/components/LongList';
@@ -19,18 +20,28 @@ interface AgendaScrollerProps {
 /** The month and all that is under it, as one list that draws only what is in sight. */
 export default function AgendaScroller({ month, lines, renderLine, choice }: AgendaScrollerProps) {
   const list = useRef<FlashListRef<AgendaLine>>(null);
+  // FlashList's own figure is off by as much as the month has grown since the last scroll.
+  const scrolled = useRef(0);
   const isMotionReduced = useReducedMotion();
   const [isLaidOut, setLaidOut] = useState(false);
+  // It can grow after the first layout, when the notice about reminders arrives.
+  const [monthHeight, setMonthHeight] = useState(0);
+  const measureMonth = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A browser gives a covered screen no height, and coming back to it must not scroll.
+    if (layout.height > 0) setMonthHeight(layout.height);
+  };
 
   useEffect(() => {
-    if (!choice || !isLaidOut || !list.current) return;
-    const linesTop = list.current.getFirstItemOffset();
-    const scrolled = list.current.getAbsoluteLastScrollOffset();
-    const offset = Math.max(0, linesTop + FIRST_LINES_HEIGHT - list.current.getWindowSize().height);
-    if (scrolled < offset || scrolled > linesTop) {
+    if (!choice || !isLaidOut || monthHeight === 0 || !list.current) return;
+
+    const offset = Math.max(
+      0,
+      monthHeight + FIRST_LINES_HEIGHT - list.current.getWindowSize().height,
+    );
+    if (scrolled.current < offset || scrolled.current > monthHeight) {
       list.current.scrollToOffset({ offset, animated: !isMotionReduced });
     }
-  }, [choice, isLaidOut, isMotionReduced]);
+  }, [choice, isLaidOut, monthHeight, isMotionReduced]);
 
   return (
     <LongList
@@ -39,9 +50,10 @@ export default function AgendaScroller({ month, lines, renderLine, choice }: Age
       keyExtractor={keyOfLine}
       getItemType={(line) => line.type}
       renderItem={({ item }) => renderLine(item)}
-      ListHeaderComponent={month}
+      ListHeaderComponent={<View onLayout={measureMonth}>{month}</View>}
       // A day's items push Upcoming down, and leave the month where it is.
       maintainVisibleContentPosition={{ disabled: true }}
+      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
       onLoad={() => setLaidOut(true)}
     />
   );

@@ -1,9 +1,13 @@
 import { aBirthday, aPlan, aThankYou } from '@/test/reminders/datedRecords';
+import { start } from '@/test/reminders/watchedPage';
 import {
   button,
   expect,
   expectAccessible,
+  field,
   heading,
+  openTab,
+  press,
   seedJournal,
   storedJournal,
   test,
@@ -143,6 +147,63 @@ test('on a small phone, days are wide enough to tap and their items come into si
   expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
 });
 
+test('a chosen day’s items stay in sight when a notice appears above them', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 605 });
+  await start(page, '/calendar?day=2026-06-03', { gifts: [aGift({ date: '2026-06-03' })] });
+  await expect(button(page, /^Tea set/)).toBeInViewport({ ratio: 1 });
+  await page.evaluate(() => {
+    window.notificationWatch.permission = 'denied';
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect(page.getByText(/^Reminders are off/)).toBeVisible();
+  await expect(button(page, /^Tea set/)).toBeInViewport({ ratio: 1 });
+});
+
+test('a chosen day’s list keeps its place while one of its gifts is open', async ({ page }) => {
+  const gifts = Array.from({ length: 40 }, (_unused, index) =>
+    aGift({ title: `Envelope ${index}`, date: '2026-06-03' }),
+  );
+  await openCalendar(page, { gifts }, '/calendar?day=2026-06-03');
+  await button(page, /^Envelope/)
+    .first()
+    .hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(heading(page, 'Upcoming')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  const place = await heading(page, 'Upcoming').boundingBox();
+  await page.mouse.click(place.x + 100, place.y - 60);
+  await press(page, 'Back');
+  await heading(page, 'Upcoming').hover();
+  expect(await heading(page, 'Upcoming').boundingBox()).toEqual(place);
+});
+
+test('drawn ahead, it stays out of reach, and then shows what was saved since', async ({
+  page,
+}) => {
+  await openCalendar(page, family, '/');
+  const historyLength = () => page.evaluate(() => history.length);
+  const lengthAtStart = await historyLength();
+  const search = page.getByRole('searchbox');
+  await search.focus();
+
+  await expect(page.getByText('Upcoming', { exact: true })).toBeAttached();
+  await expect(page.getByText('Upcoming', { exact: true })).toBeHidden();
+  await expect(button(page, 'Next month')).toHaveCount(0);
+  await expect(search).toBeFocused();
+  await expect(page).toHaveURL('/');
+  expect(await historyLength()).toBe(lengthAtStart);
+  await expectAccessible(page);
+
+  await press(page, 'Add gift');
+  await field(page, 'Title').fill('Peaches');
+  await press(page, 'Save');
+  await openTab(page, 'Calendar');
+  await expect(button(page, 'Overdue, 1 item')).toBeInViewport();
+  await press(page, 'Wed, Jun 10, 2026, Today, 1 gift');
+  await expect(button(page, /^Peaches/)).toBeInViewport();
+});
+
 test('a link to a day that does not exist opens this month', async ({ page }) => {
   await openCalendar(page, family, '/calendar?day=2026-02-31');
   await expect(heading(page, 'June 2026')).toBeVisible();
@@ -165,10 +226,10 @@ for (const [locale, firstDay] of [
   });
 }
 
-for (const [language, today] of [
-  ['ja', '今日'],
-  ['ko', '오늘'],
-  ['zh-Hans', '今天'],
+for (const [language, today, comma] of [
+  ['ja', '今日', '、'],
+  ['ko', '오늘', ','],
+  ['zh-Hans', '今天', '，'],
 ]) {
   test(`no English is shown or spoken in ${language}`, async ({ page }) => {
     await page.setViewportSize({ width: 390, height: 1400 });
@@ -184,5 +245,6 @@ for (const [language, today] of [
     const words = [await page.getByRole('main').innerText(), ...names].join(' ');
     expect(words).toContain('茶');
     expect(words.match(/[a-z]+/gi)).toBeNull();
+    expect(new Set(words.match(/[,、，]/g))).toEqual(new Set([comma]));
   });
 }

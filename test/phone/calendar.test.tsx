@@ -62,6 +62,18 @@ it('announces a new month in the app’s language alone', async () => {
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['2026年7月']]);
 });
 
+it('is drawn ahead in silence, and hidden until its tab is chosen', async () => {
+  await renderApp({ journal });
+  await heading('Gifts');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(screen.getByText('Upcoming', { includeHiddenElements: true })).not.toBeVisible();
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+
+  await fireEvent.press(screen.getByLabelText('Calendar'));
+  expect(await heading('Upcoming')).toBeVisible();
+});
+
 it('links to system settings while notifications are denied', async () => {
   notificationCenter.reset({ refusals: 2 });
   await renderApp({ url: '/calendar', journal });
@@ -93,6 +105,14 @@ describe.each([
     });
     tap(target);
     await renderRouter('./app');
+    expect(await heading(title)).toBeOnTheScreen();
+  });
+
+  it('after a while on another tab', async () => {
+    await renderApp({ journal });
+    await heading('Gifts');
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+    await act(() => tap(target));
     expect(await heading(title)).toBeOnTheScreen();
   });
 
