@@ -299,3 +299,13 @@ test('composing Japanese or Korean loses no character and submits nothing', asyn
   }
   expect((await storedJournal(page)).gifts.size).toBe(0);
 });
+
+test('every occasion can be chosen, also those beyond the screen’s edge', async ({ page }) => {
+  await openApp(page, { url: '/gift/new' });
+  const occasions = page.getByRole('radiogroup', { name: 'Occasion' }).getByRole('radio');
+  await expect(occasions).toHaveCount(10);
+  await radio(page, 'Souvenir').click();
+  await button(page, 'Save').click();
+  await expect(tiles(page)).toHaveCount(1);
+  expect((await storedJournal(page)).timeline[0].occasion).toBe('souvenir');
+});

@@ -6,6 +6,7 @@ import {
   heading,
   openApp,
   radio,
+  seedJournal,
   test,
   tileNames,
   tiles,
@@ -56,6 +57,14 @@ const journal = aJournal({
     }),
   ],
 });
+
+const aGiftEachDay = (length) =>
+  aJournal({
+    settings: { lastBackupAt: new Date().toISOString() },
+    gifts: Array.from({ length }, (_unused, index) =>
+      aGift({ title: `Gift ${index}`, date: shiftDay('2026-10-31', -index) }),
+    ),
+  });
 
 const search = (page) => page.getByRole('searchbox', { name: 'Search gifts' });
 const total = (page, name) => page.getByRole('group', { name, exact: true });
@@ -121,10 +130,7 @@ test('search finds a gift by anything that is known of it', async ({ page }) => 
 });
 
 test('a long grid mounts few tiles, and keeps its place while a gift is open', async ({ page }) => {
-  const gifts = Array.from({ length: 3000 }, (_unused, index) =>
-    aGift({ title: `Gift ${index}`, date: shiftDay('2026-11-01', -index) }),
-  );
-  await openApp(page, { journal: aJournal({ gifts }) });
+  await openApp(page, { journal: aGiftEachDay(3000) });
   await tiles(page).first().hover();
   await page.mouse.wheel(0, 20_000);
   await expect(page.getByRole('button', { name: /^Gift 0,/ })).toHaveCount(0);
@@ -143,3 +149,44 @@ test('a long grid mounts few tiles, and keeps its place while a gift is open', a
   await expect(search(page)).toBeFocused();
   await expect(page.getByRole('button', { name: /^Gift 2,/ })).toBeInViewport();
 });
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+  { width: 360, height: 950 },
+  { width: 1024, height: 1366 },
+]) {
+  test(`a new filter fills ${viewport.width}×${viewport.height} in every frame, and reaches the last gift`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    // With the real clock, since a set one has frames of its own.
+    await seedJournal(page, aGiftEachDay(90));
+    await page.goto('/');
+
+    const tabsTop = (await page.getByRole('tablist').boundingBox()).y;
+
+    for (const filter of ['Given', 'All']) {
+      const gridEnds = await radio(page, filter).evaluate(async (chip) => {
+        chip.click();
+        const ends = [];
+        while (ends.length < 15) {
+          await new Promise(requestAnimationFrame);
+          const drawn = [...document.querySelectorAll('button[aria-label^="Gift "]')];
+          const boxes = drawn.map((tile) => tile.parentElement.getBoundingClientRect());
+          const inSight = boxes.filter(({ top }) => top < innerHeight);
+          ends.push(Math.max(0, ...inSight.map(({ bottom }) => bottom)));
+        }
+        return ends;
+      });
+      expect(Math.min(...gridEnds)).toBeGreaterThanOrEqual(tabsTop);
+      await expect(button(page, /^Gift 0,/)).toBeInViewport();
+
+      await button(page, /^Gift 0,/).hover();
+      await expect(async () => {
+        await page.mouse.wheel(0, 20_000);
+        await expect(button(page, /^Gift 89,/)).toBeInViewport({ timeout: 500 });
+      }).toPass();
+    }
+  });
+}
