@@ -78,9 +78,10 @@ export async function writeBackup(
     await write(header);
     await writeEntry(json);
     for (const { filePath } of photos) {
-      const base64 = (await files.readBase64(filePath)) ?? '';
-      if (base64 === '') missingPhotos += 1;
-      await writeEntry(utf8.encode(base64));
+      // Only the bytes are held while they are written, so the text is collected at once.
+      const entry = await files.readBase64(filePath).then((base64) => utf8.encode(base64 ?? ''));
+      if (entry.length === 0) missingPhotos += 1;
+      await writeEntry(entry);
     }
     await plaintext.end();
   });
