@@ -7,10 +7,14 @@ Promise.withResolvers ??= () => {
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { version } = require('./package.json');
 const { standInsChosenBy } = require('./scripts/lib/standIns');
 
 const config = getDefaultConfig(__dirname);
 const standIns = standInsChosenBy(process.env);
+
+// The web build has the app's version written into a cached module, which must not outlast it.
+config.cacheVersion += `-${version}`;
 
 config.resolver.resolveRequest = (context, request, platform) => {
   const standIn = standIns[request];
