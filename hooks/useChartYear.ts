@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import { chartYears, yearFiguresOf } from '@/rules/charts';
 import type { Gift } from '@/types/gift';
-import { yearOf } from '@/utils/days';
+import { yearNumberOf } from '@/utils/days';
 
 import useToday from './useToday';
 
 /** The year on the charts, and the month whose figures are spelled out: at first, its latest. */
 export default function useChartYear(timeline: readonly Gift[], currency: string) {
-  const thisYear = yearOf(useToday());
+  const thisYear = yearNumberOf(useToday());
   const [chosen, setChosen] = useState<{ year?: number; month?: number }>({});
   const years = chartYears(timeline, thisYear);
   const year = years.find((offered) => offered === chosen.year) ?? thisYear;

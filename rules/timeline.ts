@@ -1,5 +1,5 @@
 import type { Gift } from '@/types/gift';
-import { type Day, dayOf, yearOf } from '@/utils/days';
+import { type Day, dayOf, yearNumberOf } from '@/utils/days';
 import groupedBy from '@/utils/groupedBy';
 import memoizeWeakly from '@/utils/memoizeWeakly';
 import partitionPoint from '@/utils/partitionPoint';
@@ -60,9 +60,9 @@ export const giftsInYear = (timeline: readonly Gift[], year: number) =>
 export function yearsWithGifts(timeline: readonly Gift[]): number[] {
   const years: number[] = [];
   for (let gift = timeline[0]; gift;) {
-    const year = yearOf(gift.date);
+    const year = yearNumberOf(gift.date);
     years.push(year);
-    gift = timeline[partitionPoint(timeline, (other) => yearOf(other.date) >= year)];
+    gift = timeline[partitionPoint(timeline, (other) => yearNumberOf(other.date) >= year)];
   }
   return years;
 }

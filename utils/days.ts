@@ -17,7 +17,7 @@ const padded = (value: number, width: number) => String(value).padStart(width, '
 export const dayOf = (year: number, month: number, dayOfMonth: number): Day =>
   `${padded(year, 4)}-${padded(month, 2)}-${padded(dayOfMonth, 2)}`;
 
-export const yearOf = (day: Day) => Number(day.slice(0, 4));
+export const yearNumberOf = (day: Day) => Number(day.slice(0, 4));
 
 export const monthOf = (day: Day) => Number(day.slice(5, 7));
 

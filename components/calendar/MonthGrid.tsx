@@ -7,7 +7,7 @@ import useFirstWeekday from '@/hooks/useFirstWeekday';
 import useToday from '@/hooks/useToday';
 import { type DatedItem, ITEM_KINDS } from '@/rules/agenda/datedItems';
 import { fixedColors } from '@/theme/colors';
-import { type Day, dayOf, daysInMonth, monthOf, type YearMonth, yearOf } from '@/utils/days';
+import { type Day, dayOf, daysInMonth, monthOf, type YearMonth, yearNumberOf } from '@/utils/days';
 import memoizeByText from '@/utils/memoizeByText';
 import numbersFrom from '@/utils/numbersFrom';
 
@@ -61,7 +61,7 @@ export default function MonthGrid({ month, items, chosenDay, onPressDay }: Month
       ].join(separator),
     };
   };
-  const days = daysOf(yearOf(month), monthOf(month));
+  const days = daysOf(yearNumberOf(month), monthOf(month));
 
   return (
     <Calendar

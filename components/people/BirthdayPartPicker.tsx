@@ -4,7 +4,7 @@ import OptionPicker from '@/components/OptionPicker';
 import useDateWords from '@/hooks/useDateWords';
 import useToday from '@/hooks/useToday';
 import type { BirthdayPart } from '@/rules/people/personEntry';
-import { FIRST_DAY, yearOf } from '@/utils/days';
+import { FIRST_DAY, yearNumberOf } from '@/utils/days';
 import numbersFrom from '@/utils/numbersFrom';
 
 interface BirthdayPartPickerProps {
@@ -21,7 +21,7 @@ export default function BirthdayPartPicker({ part, ...picker }: BirthdayPartPick
   // Every month offers 31 days, so that the parts can be picked in any order.
   const numbers =
     part === 'birthYear'
-      ? numbersFrom(yearOf(FIRST_DAY), yearOf(today)).reverse()
+      ? numbersFrom(yearNumberOf(FIRST_DAY), yearNumberOf(today)).reverse()
       : numbersFrom(1, part === 'birthMonth' ? 12 : 31);
   const wordFor = (number: number) =>
     part === 'birthMonth'

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import MomentPicker from '@/components/MomentPicker';
 import useToday from '@/hooks/useToday';
 import type { Birthday } from '@/types/person';
-import { dayOf, daysInMonth, yearOf } from '@/utils/days';
+import { dayOf, daysInMonth, yearNumberOf } from '@/utils/days';
 
 interface BirthdayShortcutProps {
   birthday: Birthday;
@@ -14,7 +14,7 @@ interface BirthdayShortcutProps {
 export default function BirthdayShortcut({ birthday, onChange }: BirthdayShortcutProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const year = birthday.birthYear ?? yearOf(today);
+  const year = birthday.birthYear ?? yearNumberOf(today);
   const month = birthday.birthMonth ?? 1;
   return (
     <MomentPicker

@@ -5,7 +5,7 @@ import type { Journal } from '@/types/journal';
 import type { Label, LabelKind } from '@/types/label';
 import type { Birthday, Person } from '@/types/person';
 import type { Photo } from '@/types/photo';
-import { type Day, monthOf, shiftDay, yearOf } from '@/utils/days';
+import { type Day, monthOf, shiftDay, yearNumberOf } from '@/utils/days';
 
 import { type Drawing, DRAWING_SIDE } from './drawingNames';
 import type { SeededRandom } from './seededRandom';
@@ -22,7 +22,7 @@ export type GiftFields = Pick<Gift, 'title' | 'direction' | 'date'> & Partial<Gi
 export function birthdayOn(day: Day, birthdayPrecision: Birthday['birthdayPrecision']): Birthday {
   const month = { birthMonth: monthOf(day) };
   const monthDay = { ...month, birthDay: Number(day.slice(8)) };
-  const full = { ...monthDay, birthYear: yearOf(day) };
+  const full = { ...monthDay, birthYear: yearNumberOf(day) };
   return { birthdayPrecision, ...{ none: {}, month, monthDay, full }[birthdayPrecision] };
 }
 

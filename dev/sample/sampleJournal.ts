@@ -1,7 +1,7 @@
 import type { Language } from '@/locales/languages';
 import type { Gift } from '@/types/gift';
 import type { LabelKind } from '@/types/label';
-import { type Day, dayOf, monthOf, shiftDay, yearOf } from '@/utils/days';
+import { type Day, dayOf, monthOf, shiftDay, yearNumberOf } from '@/utils/days';
 
 import journalBuilder, { birthdayOn, type GeneratedJournal } from './journalBuilder';
 import seededRandom from './seededRandom';
@@ -14,7 +14,7 @@ const YEARS = [0, 1, 2];
 
 /** Days past the 28th are moved to it, so that the day is in every year. */
 const yearsBefore = (day: Day, years: number) =>
-  dayOf(yearOf(day) - years, monthOf(day), Math.min(28, Number(day.slice(8))));
+  dayOf(yearNumberOf(day) - years, monthOf(day), Math.min(28, Number(day.slice(8))));
 
 /** About 60 gifts from three years of one person's life, up to and a little past `today`. */
 export function sampleJournal(language: Language, today: Day): GeneratedJournal {
@@ -92,7 +92,7 @@ export function sampleJournal(language: Language, today: Day): GeneratedJournal 
     );
   }
   for (const years of YEARS) {
-    const newYear = dayOf(yearOf(today) - years, 1, 1);
+    const newYear = dayOf(yearNumberOf(today) - years, 1, 1);
     add(newYear, 'given', 'nephew', story.money('newYear'));
     add(shiftDay(newYear, -12), 'received', 'uncle', story.thing('holiday', 'fruit'));
     add(

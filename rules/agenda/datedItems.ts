@@ -3,7 +3,7 @@ import { giftsBetween } from '@/rules/timeline';
 import type { Gift } from '@/types/gift';
 import type { Journal } from '@/types/journal';
 import type { Person } from '@/types/person';
-import { type Day, dayOf, daysInMonth, monthOf, type YearMonth, yearOf } from '@/utils/days';
+import { type Day, dayOf, daysInMonth, monthOf, type YearMonth, yearNumberOf } from '@/utils/days';
 import memoizeWeakly from '@/utils/memoizeWeakly';
 import type { Shard } from '@/utils/ShardedTable';
 
@@ -34,7 +34,7 @@ export const isMonthOnly = (item: DatedItem) =>
 /** Undefined where the year of birth is unknown. */
 export const ageOn = ({ day, source }: BirthdayItem) =>
   source.birthdayPrecision === 'full' && source.birthYear !== undefined
-    ? yearOf(day) - source.birthYear
+    ? yearNumberOf(day) - source.birthYear
     : undefined;
 
 // Kept by shard, so that an edit looks again at only the records stored beside it.
@@ -65,7 +65,7 @@ export const openTasks = memoizeWeakly((gifts: Journal['gifts']): readonly GiftI
 
 /** In a common year, 29 February falls on the 28th. No one has a birthday before they are born. */
 export function birthdaysIn(people: Journal['people'], yearMonth: YearMonth): BirthdayItem[] {
-  const year = yearOf(yearMonth);
+  const year = yearNumberOf(yearMonth);
   const month = monthOf(yearMonth);
   const lastDay = daysInMonth(year, month);
   return people.shards
